@@ -1,0 +1,27 @@
+import { createDatabase, type Database, type SqlConnection } from './database';
+import { INITIAL_SCHEMA } from './migrations/001InitialSchema';
+
+/** Entry n upgrades schema version n to n + 1. A released entry is never edited. */
+const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+
+/** Configures `connection` and migrates it to the current schema. */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  await connection.execAsync(
+    'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;',
+  );
+  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > MIGRATIONS.length) {
+    throw new Error(
+      `Schema version ${storedVersion} is newer than the supported version ${MIGRATIONS.length}.`,
+    );
+  }
+
+  const database = createDatabase(connection);
+  for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
+    await database.write((transaction) =>
+      transaction.execAsync(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`),
+    );
+  }
+  return database;
+}

@@ -1,0 +1,13 @@
+/** Both limits are inclusive. */
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export function isInRange(value: number, range: Range): boolean {
+  return value >= range.min && value <= range.max;
+}
+
+export function clampToRange(value: number, range: Range): number {
+  return Math.min(range.max, Math.max(range.min, value));
+}

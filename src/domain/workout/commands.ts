@@ -1,0 +1,34 @@
+import type { WeightUnit } from '../units/weight';
+
+/** Commands without an argument. */
+export type ControlCommandType =
+  | 'startCounting'
+  | 'pauseCounting'
+  | 'resumeCounting'
+  | 'stopCounting'
+  | 'decreaseRepDuration'
+  | 'increaseRepDuration'
+  | 'skipRest'
+  | 'advanceSet'
+  | 'advanceExercise'
+  | 'loadCounter'
+  | 'reportStatus'
+  | 'startNewSession'
+  | 'finishWorkout';
+
+/** Commands with a number. Durations are in seconds. The reducer checks the range. */
+export type ValueCommandType =
+  | 'changeRepCount'
+  | 'changeSetCount'
+  | 'changeRepDuration'
+  | 'changeRestDuration'
+  | 'correctLastSet'
+  | 'extendRest';
+
+/** What a button press or a spoken phrase asks for. Both produce the same values. */
+export type WorkoutCommand =
+  | { type: ControlCommandType }
+  | { type: ValueCommandType; value: number }
+  /** Without `unit`, `value` is in the user's unit. A `value` of 0 removes the load. */
+  | { type: 'changeLoad'; value: number; unit?: WeightUnit }
+  | { type: 'loadExercise'; exerciseId: string };
