@@ -1,0 +1,3 @@
+export const GOALS = ['loseFat', 'buildMuscle', 'gainWeight'] as const;
+
+export type Goal = (typeof GOALS)[number];
