@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { backup as source } from '../en/backup';
+
+export const backup: Translation<typeof source> = {};

@@ -1,0 +1,41 @@
+import type { Translation } from '../../translation';
+import type { common as source } from '../en/common';
+
+export const common: Translation<typeof source> = {
+  tabs: { Train: '训练', Exercises: '动作', History: '记录', Body: '身体', Settings: '设置' },
+  add: '添加',
+  back: '返回',
+  cancel: '取消',
+  close: '关闭',
+  delete: '删除',
+  done: '完成',
+  edit: '编辑',
+  retry: '重试',
+  save: '保存',
+  start: '开始',
+  undo: '撤销',
+  loading: '加载中',
+  chooseDate: '选择日期',
+  increase: '增加{{name}}',
+  decrease: '减少{{name}}',
+  counter: '计数器',
+  parameters: { reps: '次数', speedSec: '速度', restSec: '休息', sets: '组数' },
+  units: { kg: '公斤', lb: '磅' },
+  seconds: '{{value}} 秒',
+  minutes: '{{value}} 分钟',
+  repCount_other: '{{count}} 次',
+  setCount_other: '{{count}} 组',
+  eachSide: '每侧 {{value}}',
+  saveFailed: '保存失败。请确认手机还有可用空间，然后重试。',
+  loadFailed: { title: '加载失败', message: '你的数据没有丢失，请重试。' },
+  openFailed: {
+    title: '无法打开你的数据',
+    message: '没有删除任何内容。请确认手机还有可用空间，且 Repcall 已是最新版本，然后重试。',
+  },
+  discard: {
+    title: '放弃更改？',
+    message: '你输入的内容还没有保存。',
+    confirm: '放弃',
+    cancel: '继续编辑',
+  },
+};
