@@ -1,0 +1,65 @@
+import type { SqlConnection, SqlValue } from '../database';
+
+/** Each statement crosses the native bridge once. SQLite binds at most 32,766 parameters. */
+const ROWS_PER_INSERT = 500;
+
+type FlatRecord<Row> = { [Field in keyof Row]: SqlValue };
+
+/** A table whose columns hold the fields of `Row` without conversion. */
+export interface Table<Row> {
+  name: string;
+  columnsByField: Record<keyof Row, string>;
+  /** A SELECT list that aliases each column to its field. */
+  selectList: string;
+}
+
+export function defineTable<Row extends FlatRecord<Row>>(
+  name: string,
+  columnsByField: Record<keyof Row, string>,
+): Table<Row> {
+  const selectList = Object.entries<string>(columnsByField)
+    .map(([field, column]) => `${name}.${column} AS ${field}`)
+    .join(', ');
+  return { name, columnsByField, selectList };
+}
+
+function listFields<Row>(table: Table<Row>): (keyof Row)[] {
+  return Object.keys(table.columnsByField) as (keyof Row)[];
+}
+
+export async function insertRows<Row extends FlatRecord<Row>>(
+  connection: SqlConnection,
+  table: Table<Row>,
+  rows: readonly Row[],
+): Promise<void> {
+  const fields = listFields(table);
+  const columnList = fields.map((field) => table.columnsByField[field]).join(', ');
+  const placeholders = `(${fields.map(() => '?').join(',')})`;
+  for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
+    const batch = rows.slice(offset, offset + ROWS_PER_INSERT);
+    const parameters: SqlValue[] = [];
+    for (const row of batch) {
+      for (const field of fields) parameters.push(row[field]);
+    }
+    await connection.runAsync(
+      `INSERT INTO ${table.name} (${columnList}) VALUES ${batch.map(() => placeholders).join(',')}`,
+      parameters,
+    );
+  }
+}
+
+/** Fields that are undefined in `changes` keep their value. */
+export async function updateRow<Row extends FlatRecord<Row>>(
+  connection: SqlConnection,
+  table: Table<Row>,
+  id: string,
+  changes: Partial<Row>,
+): Promise<void> {
+  const fields = listFields(table).filter((field) => changes[field] !== undefined);
+  if (fields.length === 0) return;
+  const assignments = fields.map((field) => `${table.columnsByField[field]} = ?`).join(', ');
+  await connection.runAsync(`UPDATE ${table.name} SET ${assignments} WHERE id = ?`, [
+    ...fields.map((field) => changes[field] ?? null),
+    id,
+  ]);
+}
