@@ -62,9 +62,13 @@ export interface Exercise extends BundledExercise {
   pictureFileName: string | null;
 }
 
-export interface Category {
+/** An entry of assets/data/categories.json. */
+export interface BundledCategory {
   id: string;
   names: Localized;
+}
+
+export interface Category extends BundledCategory {
   isBuiltIn: boolean;
 }
 
