@@ -25,3 +25,32 @@ export interface ExerciseRecord extends CategoryRecord {
   sets: number | null;
   pictureFileName: string | null;
 }
+
+export interface CatalogRecords {
+  categories: CategoryRecord[];
+  exercises: ExerciseRecord[];
+}
+
+/** Returns the record that overrides nothing. */
+export function createCategoryRecord(id: string): CategoryRecord {
+  return { id, name: null, sortOrder: null, isDeleted: false, updatedAt: 0 };
+}
+
+/** Returns the record that overrides nothing. */
+export function createExerciseRecord(id: string): ExerciseRecord {
+  return {
+    ...createCategoryRecord(id),
+    categoryId: null,
+    steps: null,
+    primaryMuscles: null,
+    secondaryMuscles: null,
+    equipment: null,
+    countMode: null,
+    isUnilateral: null,
+    reps: null,
+    speedSec: null,
+    restSec: null,
+    sets: null,
+    pictureFileName: null,
+  };
+}

@@ -1,0 +1,123 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Database, SqlConnection } from '../db/database';
+import {
+  loadCatalogRecords,
+  upsertCategoryRecord,
+  upsertExerciseRecord,
+} from '../db/repositories/catalogRepository';
+import { buildCatalog } from '../domain/exercises/buildCatalog';
+import {
+  applyBuiltInRestoration,
+  applyCategoryDeletion,
+  applyCategoryName,
+  applyCategoryOrder,
+  applyExerciseDeletion,
+  applyExerciseDraft,
+  applyExerciseOrder,
+  countDeletedBuiltIns,
+  type CatalogChanges,
+  type ExerciseDraft,
+} from '../domain/exercises/catalogEdits';
+import type { CatalogRecords, CategoryRecord } from '../domain/exercises/catalogRecords';
+import type { Catalog } from '../domain/exercises/exercise';
+import type { Language } from '../domain/language';
+import type { Services } from '../services/services';
+
+interface CatalogSnapshot {
+  catalog: Catalog;
+  /** Categories and exercises together. */
+  deletedBuiltInCount: number;
+}
+
+/** Each action rejects, and changes nothing, when its write fails. */
+export interface CatalogState extends CatalogSnapshot {
+  reloadCatalog(): Promise<void>;
+  restoreBuiltIns(): Promise<void>;
+  /** A null `id` adds a category. `language` is the one that the user edited in. */
+  saveCategory(id: string | null, name: string, language: Language): Promise<void>;
+  /** A null `id` adds an exercise. `language` is the one that the user edited in. */
+  saveExercise(id: string | null, draft: ExerciseDraft, language: Language): Promise<void>;
+  /** Also deletes the exercises of the category. */
+  deleteCategory(id: string): Promise<void>;
+  deleteExercise(id: string): Promise<void>;
+  reorderCategories(ids: string[]): Promise<void>;
+  /** `ids` holds the exercises of one category. */
+  reorderExercises(ids: string[]): Promise<void>;
+}
+
+export type CatalogStore = StoreApi<CatalogState>;
+
+interface CatalogDependencies {
+  database: Database;
+  services: Pick<Services, 'clock' | 'createId' | 'pictures'>;
+}
+
+export async function createCatalogStore({
+  database,
+  services,
+}: CatalogDependencies): Promise<CatalogStore> {
+  const initialRecords = await database.read(loadCatalogRecords);
+
+  return createStore<CatalogState>((setState) => {
+    async function commitEdit(edit: (records: CatalogRecords) => CatalogChanges): Promise<void> {
+      const { previous, current } = await database.write(async (connection) => {
+        const records = await loadCatalogRecords(connection);
+        await writeChanges(connection, edit(records), services.clock.getEpochMs());
+        return { previous: records, current: await loadCatalogRecords(connection) };
+      });
+      setState(createSnapshot(current));
+      // The edit is already committed, so a file that cannot be deleted must not fail it.
+      await Promise.allSettled(
+        listReleasedPictures(previous, current).map((fileName) =>
+          services.pictures.deletePicture(fileName),
+        ),
+      );
+    }
+
+    return {
+      ...createSnapshot(initialRecords),
+      reloadCatalog: async () => setState(createSnapshot(await database.read(loadCatalogRecords))),
+      restoreBuiltIns: () => commitEdit(applyBuiltInRestoration),
+      saveCategory: (id, name, language) =>
+        commitEdit((records) =>
+          applyCategoryName(records, id ?? services.createId(), name, language),
+        ),
+      saveExercise: (id, draft, language) =>
+        commitEdit((records) =>
+          applyExerciseDraft(records, id ?? services.createId(), draft, language),
+        ),
+      deleteCategory: (id) => commitEdit((records) => applyCategoryDeletion(records, id)),
+      deleteExercise: (id) => commitEdit((records) => applyExerciseDeletion(records, [id])),
+      reorderCategories: (ids) => commitEdit((records) => applyCategoryOrder(records, ids)),
+      reorderExercises: (ids) => commitEdit((records) => applyExerciseOrder(records, ids)),
+    };
+  });
+}
+
+function createSnapshot(records: CatalogRecords): CatalogSnapshot {
+  const catalog = buildCatalog(records);
+  return { catalog, deletedBuiltInCount: countDeletedBuiltIns(catalog) };
+}
+
+async function writeChanges(
+  connection: SqlConnection,
+  { categories = [], exercises = [] }: CatalogChanges,
+  epochMs: number,
+): Promise<void> {
+  // An edit must win over the version that it replaces, even after the system clock was set back.
+  const getUpdatedAt = (record: CategoryRecord): number => Math.max(epochMs, record.updatedAt + 1);
+  for (const record of categories) {
+    await upsertCategoryRecord(connection, { ...record, updatedAt: getUpdatedAt(record) });
+  }
+  for (const record of exercises) {
+    await upsertExerciseRecord(connection, { ...record, updatedAt: getUpdatedAt(record) });
+  }
+}
+
+/** Returns the picture files that `previous` refers to and `current` does not. */
+function listReleasedPictures(previous: CatalogRecords, current: CatalogRecords): string[] {
+  const usedFileNames = new Set(current.exercises.map((record) => record.pictureFileName));
+  return previous.exercises
+    .flatMap((record) => record.pictureFileName ?? [])
+    .filter((fileName) => !usedFileNames.has(fileName));
+}
