@@ -67,6 +67,9 @@ export const INITIAL_SCHEMA = `
   CREATE INDEX sets_by_workout ON sets (workout_id, ended_at);
   CREATE INDEX sets_by_exercise ON sets (exercise_id, ended_at);
   CREATE INDEX sets_by_date ON sets (local_date);
+  CREATE INDEX sets_by_rank ON sets (
+    exercise_id, count_mode, load_kg DESC, reps_done + IFNULL(second_side_reps_done, 0) DESC, ended_at
+  );
 
   CREATE TABLE live_state (
     id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -1,7 +1,7 @@
 // A caller that changes a set also advances its workout's `updatedAt`, which import compares.
 import type { SetRecord } from '../../domain/history/workoutRecords';
 import type { SqlConnection } from '../database';
-import { defineTable, insertRows, updateRow } from './table';
+import { defineTable, ID_LIST, insertRows, toIdListParameter, updateRow } from './table';
 
 export const SETS_TABLE = defineTable<SetRecord>('sets', {
   id: 'id',
@@ -44,6 +44,17 @@ export function listSets(connection: SqlConnection, workoutId: string): Promise<
   return connection.getAllAsync<SetRecord>(
     `${SELECT_SETS} WHERE workout_id = ? ORDER BY ended_at, rowid`,
     [workoutId],
+  );
+}
+
+/** Returns the sets grouped by workout, each group in the order it was done. */
+export function listSetsOfWorkouts(
+  connection: SqlConnection,
+  workouts: readonly { id: string }[],
+): Promise<SetRecord[]> {
+  return connection.getAllAsync<SetRecord>(
+    `${SELECT_SETS} WHERE workout_id IN ${ID_LIST} ORDER BY workout_id, ended_at, rowid`,
+    [toIdListParameter(workouts)],
   );
 }
 

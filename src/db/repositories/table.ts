@@ -3,6 +3,13 @@ import type { SqlConnection, SqlValue } from '../database';
 /** Each statement crosses the native bridge once. SQLite binds at most 32,766 parameters. */
 const ROWS_PER_INSERT = 500;
 
+/** The right side of an IN operator for any number of ids. Bind `toIdListParameter` to it. */
+export const ID_LIST = '(SELECT value FROM json_each(?))';
+
+export function toIdListParameter(records: readonly { id: string }[]): string {
+  return JSON.stringify(records.map(({ id }) => id));
+}
+
 type FlatRecord<Row> = { [Field in keyof Row]: SqlValue };
 
 /** A table whose columns hold the fields of `Row` without conversion. */
@@ -48,6 +55,18 @@ export async function insertRows<Row extends FlatRecord<Row>>(
   }
 }
 
+/** Deletes the rows with the same ids first, so that the deletion cascades. */
+export async function replaceRows<Row extends FlatRecord<Row> & { id: string }>(
+  connection: SqlConnection,
+  table: Table<Row>,
+  rows: readonly Row[],
+): Promise<void> {
+  await connection.runAsync(`DELETE FROM ${table.name} WHERE id IN ${ID_LIST}`, [
+    toIdListParameter(rows),
+  ]);
+  await insertRows(connection, table, rows);
+}
+
 /** Fields that are undefined in `changes` keep their value. */
 export async function updateRow<Row extends FlatRecord<Row>>(
   connection: SqlConnection,
@@ -58,8 +77,9 @@ export async function updateRow<Row extends FlatRecord<Row>>(
   const fields = listFields(table).filter((field) => changes[field] !== undefined);
   if (fields.length === 0) return;
   const assignments = fields.map((field) => `${table.columnsByField[field]} = ?`).join(', ');
+  const values = fields.map((field) => changes[field] as SqlValue);
   await connection.runAsync(`UPDATE ${table.name} SET ${assignments} WHERE id = ?`, [
-    ...fields.map((field) => changes[field] ?? null),
+    ...values,
     id,
   ]);
 }
