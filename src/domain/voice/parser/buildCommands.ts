@@ -1,0 +1,134 @@
+import type { WorkoutCommand } from '../../workout/commands';
+import { PARAMETER_LIMITS } from '../../workout/parameters';
+import type { RuleOutput } from './grammars/rules';
+import type { Segment } from './matchRules';
+import type { Word } from './splitWords';
+import type { Token, TokenKind } from './token';
+
+export interface ParseResult {
+  /** In spoken order. Values are as spoken, also when they are out of range. */
+  commands: WorkoutCommand[];
+  /** The two best matches of an ambiguous exercise name. `commands` is then empty. */
+  ambiguousExerciseIds: [string, string] | null;
+}
+
+/** A command that later words can still correct or withdraw. */
+interface Draft {
+  type: RuleOutput;
+  argument: Token | undefined;
+  isWeak: boolean;
+}
+
+const VALUE_OUTPUTS: readonly RuleOutput[] = [
+  'changeRepCount',
+  'changeSetCount',
+  'changeRepDuration',
+  'changeRestDuration',
+  'correctLastSet',
+  'extendRest',
+  'changeLoad',
+  'replaceValue',
+];
+const MARKER_KINDS: readonly TokenKind[] = ['negation', 'denial', 'correction', 'cancellation'];
+
+function createDrafts({ rule, tokens }: Segment): Draft[] {
+  const valueTokens = tokens.filter(({ value }) => value !== undefined);
+  return (rule?.outputs ?? []).map((type) => ({
+    type,
+    argument: VALUE_OUTPUTS.includes(type)
+      ? valueTokens.shift()
+      : tokens.find(({ exerciseIds }) => exerciseIds),
+    isWeak: rule?.isWeak ?? false,
+  }));
+}
+
+function replaceLastValue(drafts: Draft[], replacement: Token): void {
+  const draft = drafts.findLast(({ type }) => VALUE_OUTPUTS.includes(type));
+  if (!draft) return;
+  const { value = 0 } = replacement;
+  // "rest 2 minutes, no, 3" keeps the unit.
+  const isInMinutes =
+    replacement.kind === 'number' &&
+    draft.argument?.kind === 'duration' &&
+    (draft.argument.value ?? 0) >= 60 &&
+    value * 60 <= PARAMETER_LIMITS.restSec.max;
+  draft.argument = { ...(draft.argument ?? replacement), value: isInMinutes ? value * 60 : value };
+}
+
+/** Adds the drafts of one rule. `marker` is the negation or correction that precedes it. */
+function addDrafts(drafts: Draft[], newDrafts: Draft[], marker: TokenKind | null): void {
+  const [{ type, argument }] = newDrafts;
+  if (type === 'replaceValue') {
+    if (argument) replaceLastValue(drafts, argument);
+    return;
+  }
+  const isRepeated = drafts.some((draft) => newDrafts.some(({ type }) => type === draft.type));
+  if (marker === 'negation' || (marker === 'denial' && !(isRepeated && argument))) return;
+  if (marker && !isRepeated) drafts.pop();
+
+  for (const newDraft of newDrafts) {
+    const index = drafts.findIndex((draft) => draft.type === newDraft.type);
+    if (index === -1) drafts.push(newDraft);
+    else drafts[index] = { ...newDraft, isWeak: newDraft.isWeak && drafts[index].isWeak };
+  }
+}
+
+function collectDrafts(segments: readonly Segment[], words: readonly Word[]): Draft[] {
+  const drafts: Draft[] = [];
+  let marker: TokenKind | null = null;
+  segments.forEach((segment, index) => {
+    const [{ kind, nextIndex }] = segment.tokens;
+    if (segment.rule) {
+      // In "don't go faster", "go" must not use up the negation.
+      if (segment.rule.isWeak && segments.slice(index + 1).some(({ rule }) => rule)) return;
+      addDrafts(drafts, createDrafts(segment), marker);
+      marker = null;
+    } else if (MARKER_KINDS.includes(kind)) {
+      // "no, stop" is not "no stop".
+      const isOwnClause = words[nextIndex - 1].isBeforePunctuation && nextIndex < words.length;
+      marker = isOwnClause ? 'correction' : kind;
+    } else if (kind === 'number' && marker === 'negation') {
+      marker = null;
+    }
+  });
+  // A final "never mind" or "not yet" withdraws the last command. A final "sorry" does not.
+  if (marker !== null && marker !== 'correction') drafts.pop();
+  return drafts;
+}
+
+function createCommand({ type, argument }: Draft): WorkoutCommand[] {
+  const { value = 0, unit, exerciseIds = [] } = argument ?? {};
+  switch (type) {
+    case 'replaceValue':
+      return [];
+    case 'loadExercise':
+      return [{ type, exerciseId: exerciseIds[0] }];
+    case 'changeLoad':
+      return [unit ? { type, value, unit } : { type, value }];
+    case 'changeRepCount':
+    case 'changeSetCount':
+    case 'changeRepDuration':
+    case 'changeRestDuration':
+    case 'correctLastSet':
+    case 'extendRest':
+      return [{ type, value }];
+    default:
+      return [{ type }];
+  }
+}
+
+/** Turns matched rules into commands, applying negation, self-correction and repetition. */
+export function buildCommands(segments: readonly Segment[], words: readonly Word[]): ParseResult {
+  const allDrafts = collectDrafts(segments, words);
+  const strongDrafts = allDrafts.filter(({ isWeak }) => !isWeak);
+  const areWeakDraftsValid =
+    strongDrafts.length > 0
+      ? strongDrafts.every(({ argument }) => argument)
+      : segments.every(({ rule, tokens }) => rule || tokens[0].kind !== 'filler');
+  const drafts = areWeakDraftsValid ? allDrafts : strongDrafts;
+
+  const exerciseIds = drafts.find(({ type }) => type === 'loadExercise')?.argument?.exerciseIds;
+  return exerciseIds && exerciseIds.length > 1
+    ? { commands: [], ambiguousExerciseIds: [exerciseIds[0], exerciseIds[1]] }
+    : { commands: drafts.flatMap(createCommand), ambiguousExerciseIds: null };
+}

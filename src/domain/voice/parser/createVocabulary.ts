@@ -1,0 +1,91 @@
+import type { Exercise } from '../../exercises/exercise';
+import type { Language } from '../../language';
+import type { Lexicon } from './lexicon';
+import { getLexicon } from './lexicon';
+import { readNumber } from './numbers/readNumber';
+import type { PhraseIndex } from './phraseIndex';
+import { addPhrase, createPhraseIndex } from './phraseIndex';
+import { splitWords } from './splitWords';
+import { stemWords } from './stemWords';
+
+type NamedExercise = Pick<Exercise, 'id' | 'names' | 'aliases'>;
+
+/** One name or alias of an exercise. */
+export interface NameEntry {
+  exerciseId: string;
+  /** Among equal matches, the lowest rank wins: name, alias, English name, English alias. */
+  rank: number;
+  stems: readonly string[];
+  stemKey: string;
+  characterMask: number;
+}
+
+/** The phrases and exercise names of one language, indexed for parsing. */
+export interface Vocabulary {
+  language: Language;
+  lexicon: Lexicon;
+  /** The name of each exercise in `language`, in catalog order. */
+  namesById: ReadonlyMap<string, string>;
+  exactNameIndex: PhraseIndex<NameEntry>;
+  stemmedNameIndex: PhraseIndex<NameEntry>;
+  entriesByStem: ReadonlyMap<string, readonly NameEntry[]>;
+  entriesByKeyLength: ReadonlyMap<number, readonly NameEntry[]>;
+}
+
+/** A 32-bit hash of the set of characters. One edit changes at most two bits. */
+export function getCharacterMask(text: string): number {
+  let mask = 0;
+  for (let index = 0; index < text.length; index++) mask |= 1 << text.charCodeAt(index) % 32;
+  return mask;
+}
+
+function listNamesByRank({ names, aliases }: NamedExercise, language: Language): string[][] {
+  const ownNames = [[names[language]], aliases[language]];
+  return language === 'en' ? ownNames : [...ownNames, [names.en], aliases.en];
+}
+
+function appendEntry<Key>(entriesByKey: Map<Key, NameEntry[]>, key: Key, entry: NameEntry): void {
+  const entries = entriesByKey.get(key);
+  if (entries) entries.push(entry);
+  else entriesByKey.set(key, [entry]);
+}
+
+/** Call it again when the language or the catalog changes. */
+export function createVocabulary(
+  language: Language,
+  exercises: readonly NamedExercise[],
+): Vocabulary {
+  const lexicon = getLexicon(language);
+  const exactNameIndex = createPhraseIndex<NameEntry>();
+  const stemmedNameIndex = createPhraseIndex<NameEntry>();
+  const entriesByStem = new Map<string, NameEntry[]>();
+  const entriesByKeyLength = new Map<number, NameEntry[]>();
+
+  function addName(name: string, exerciseId: string, rank: number): void {
+    const words = splitWords(name);
+    if (words.length === 0) return;
+    const numbers = words.map((_, index) => readNumber(words, index, lexicon.grammar.numbers));
+    const stems = stemWords(words, numbers, lexicon).filter(Boolean);
+    const stemKey = stems.join('');
+    const entry = { exerciseId, rank, stems, stemKey, characterMask: getCharacterMask(stemKey) };
+    addPhrase(exactNameIndex, words.map(({ text }) => text).join(''), entry);
+    addPhrase(stemmedNameIndex, stemKey, entry);
+    appendEntry(entriesByKeyLength, stemKey.length, entry);
+    for (const stem of new Set(stems)) appendEntry(entriesByStem, stem, entry);
+  }
+
+  for (const exercise of exercises) {
+    listNamesByRank(exercise, language).forEach((names, rank) => {
+      for (const name of names) addName(name, exercise.id, rank);
+    });
+  }
+  return {
+    language,
+    lexicon,
+    namesById: new Map(exercises.map(({ id, names }) => [id, names[language]])),
+    exactNameIndex,
+    stemmedNameIndex,
+    entriesByStem,
+    entriesByKeyLength,
+  };
+}

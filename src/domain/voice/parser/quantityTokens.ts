@@ -1,0 +1,173 @@
+import type { WeightUnit } from '../../units/weight';
+import { PARAMETER_LIMITS } from '../../workout/parameters';
+import { readClockTime } from './numbers/readNumber';
+import type { Word } from './splitWords';
+import type { Token, TokenKind, TokenLattice } from './token';
+
+const SECONDS_PER_UNIT = new Map<TokenKind, number>([
+  ['second', 1],
+  ['minute', 60],
+  ['quarterHour', 900],
+  ['hour', 3600],
+]);
+const MASS_UNITS = new Map<TokenKind, { unit: WeightUnit; scale: number }>([
+  ['kilogram', { unit: 'kg', scale: 1 }],
+  ['halfKilogram', { unit: 'kg', scale: 0.5 }],
+  ['pound', { unit: 'lb', scale: 1 }],
+]);
+const HOMOPHONE_COST = 4;
+/** "a minute" has no number. */
+const IMPLIED_NUMBER_COST = 5;
+const UNIT_KINDS: readonly TokenKind[] = ['set', 'rep', 'times', 'second', 'minute', 'kilogram'];
+const KEYWORD_KINDS: readonly TokenKind[] = ['count', 'rep', 'set', 'setCount', 'speed'];
+
+function findToken(lattice: TokenLattice, index: number, kind: TokenKind): Token | undefined {
+  return lattice[index]?.find((token) => token.kind === kind);
+}
+
+function skipUnitLinks(lattice: TokenLattice, index: number): number {
+  const link = findToken(lattice, index, 'unitLink');
+  return link ? skipUnitLinks(lattice, link.nextIndex) : index;
+}
+
+/** Seconds without a unit, as in "one minute thirty". Other numbers are likelier to be rep numbers. */
+function isRoundSecondCount(value: number): boolean {
+  return value >= 10 && value < 60 && value % 5 === 0;
+}
+
+function createDurationTokens(value: number, nextIndex: number, cost: number): Token[] {
+  const token: Token = { kind: 'duration', value, nextIndex, cost };
+  const isShort = value <= PARAMETER_LIMITS.speedSec.max;
+  return isShort ? [token, { ...token, kind: 'shortDuration', cost: cost - 0.5 }] : [token];
+}
+
+/** Reads the duration of `amount` times `unit`, alone and with each continuation that follows. */
+function readDurations(
+  lattice: TokenLattice,
+  words: readonly Word[],
+  amount: Pick<Token, 'value' | 'cost'>,
+  unit: Token,
+): Token[] {
+  const unitSeconds = SECONDS_PER_UNIT.get(unit.kind);
+  if (unitSeconds === undefined) return [];
+  const seconds = (amount.value ?? 1) * unitSeconds;
+  const tokens = createDurationTokens(seconds, unit.nextIndex, amount.cost);
+
+  const remainder =
+    findToken(lattice, unit.nextIndex, 'number') ??
+    findToken(lattice, skipUnitLinks(lattice, unit.nextIndex), 'number');
+  if (remainder?.value === undefined) return tokens;
+  const { value, nextIndex } = remainder;
+  const addDuration = (extraSeconds: number, endIndex: number): number =>
+    tokens.push(...createDurationTokens(seconds + extraSeconds, endIndex, amount.cost));
+
+  if (value < 1) addDuration(value * unitSeconds, nextIndex);
+  if (unit.kind !== 'minute') return tokens;
+  for (const token of lattice[nextIndex] ?? []) {
+    if (token.kind === 'second') addDuration(value, token.nextIndex);
+  }
+  if (isRoundSecondCount(value) && !words[unit.nextIndex - 1].isBeforePunctuation) {
+    addDuration(value, nextIndex);
+  }
+  return tokens;
+}
+
+function readMasses(lattice: TokenLattice, amount: Token, unitToken: Token): Token[] {
+  const massUnit = MASS_UNITS.get(unitToken.kind);
+  if (!massUnit || amount.value === undefined) return [];
+  const half = findToken(lattice, unitToken.nextIndex, 'number');
+  const hasHalf = half?.value === 0.5;
+  return [
+    {
+      kind: 'mass',
+      value: (amount.value + (hasHalf ? 0.5 : 0)) * massUnit.scale,
+      unit: massUnit.unit,
+      nextIndex: hasHalf ? half.nextIndex : unitToken.nextIndex,
+      cost: amount.cost,
+    },
+  ];
+}
+
+/** Reads "one thirty" both as a time and as 130. The rule that matches selects one. */
+function readNumberPairs(lattice: TokenLattice, words: readonly Word[], first: Token): Token[] {
+  const second = findToken(lattice, first.nextIndex, 'number');
+  if (first.value === undefined || second?.value === undefined) return [];
+  const isPair = Number.isInteger(first.value) && first.value < 10 && second.value >= 10;
+  if (!isPair || second.value >= 100 || words[first.nextIndex - 1].isBeforePunctuation) return [];
+
+  const { nextIndex } = second;
+  const hundreds: Token = {
+    kind: 'hundredsAndTens',
+    value: first.value * 100 + second.value,
+    nextIndex,
+    cost: 0,
+  };
+  const pairs = [hundreds];
+  for (const unit of lattice[nextIndex] ?? []) {
+    // Nobody loads "8 60 kilos" as 860 kg, but "two twenty five pounds" is common.
+    if (unit.kind === 'pound' || first.value === 1) pairs.push(...readMasses(lattice, hundreds, unit));
+  }
+  if (isRoundSecondCount(second.value)) {
+    pairs.push({ ...hundreds, kind: 'minutesAndSeconds', value: first.value * 60 + second.value });
+  }
+  return pairs;
+}
+
+function readQuantities(lattice: TokenLattice, words: readonly Word[], number: Token): Token[] {
+  const tokens = readNumberPairs(lattice, words, number);
+  const isFraction = (number.value ?? 1) < 1;
+  const unitIndex = isFraction ? skipUnitLinks(lattice, number.nextIndex) : number.nextIndex;
+  for (const token of lattice[unitIndex] ?? []) {
+    tokens.push(...readDurations(lattice, words, number, token), ...readMasses(lattice, number, token));
+    if (token.kind !== 'more') continue;
+    for (const unit of lattice[token.nextIndex] ?? []) {
+      const [duration] = readDurations(lattice, words, number, unit);
+      if (duration) tokens.push({ ...duration, kind: 'extraDuration' });
+    }
+  }
+  return tokens;
+}
+
+/** "for" is 4 in "for sets" and "count for", but not in "rest for 30" or "set speed for". */
+function isNumberPosition(lattice: TokenLattice, index: number): boolean {
+  if (index + 1 < lattice.length) {
+    const isAfterNumber = lattice
+      .slice(0, index)
+      .some((tokens) => tokens.some(({ kind, nextIndex }) => kind === 'number' && nextIndex === index));
+    return !isAfterNumber && lattice[index + 1].some(({ kind }) => UNIT_KINDS.includes(kind));
+  }
+  const firstTokens = lattice[0].filter(({ kind }) => KEYWORD_KINDS.includes(kind));
+  return firstTokens.at(-1)?.nextIndex === index;
+}
+
+/** Adds durations, masses and misheard numbers to a lattice that holds phrases and numbers. */
+export function addQuantityTokens(
+  lattice: TokenLattice,
+  words: readonly Word[],
+  numberHomophones: ReadonlyMap<string, number>,
+): void {
+  lattice.forEach((tokens, index) => {
+    const value = numberHomophones.get(words[index].text);
+    if (value !== undefined && isNumberPosition(lattice, index)) {
+      tokens.push({ kind: 'number', value, nextIndex: index + 1, cost: HOMOPHONE_COST });
+    }
+    const clockTime = readClockTime(words, index);
+    const quantities = clockTime ? readClockDurations(lattice, clockTime) : [];
+    for (const token of tokens) {
+      if (token.kind === 'number') quantities.push(...readQuantities(lattice, words, token));
+      if (token.kind === 'minute') {
+        quantities.push(...readDurations(lattice, words, { cost: IMPLIED_NUMBER_COST }, token));
+      }
+    }
+    tokens.push(...quantities);
+  });
+}
+
+/** Reads "1:30", which may be followed by a redundant "minutes". */
+function readClockDurations(
+  lattice: TokenLattice,
+  { value, nextIndex }: { value: number; nextIndex: number },
+): Token[] {
+  const units = (lattice[nextIndex] ?? []).filter(({ kind }) => kind === 'minute');
+  return createDurationTokens(value, units.at(-1)?.nextIndex ?? nextIndex, 0);
+}
