@@ -1,0 +1,97 @@
+import { addDays, type LocalDate } from '../../localDate';
+import { roundTo } from '../../units/roundTo';
+import { fromKilograms, type WeightUnit } from '../../units/weight';
+import type { BodyHistory } from '../bodyHistory';
+import { EARLIEST_ENTRY_DATE } from '../bodyLimits';
+import type { BodySummary } from '../summarizeBody';
+import { createTimeAxis, createValueAxis, type TimeAxis, type ValueAxis } from './axes';
+import { listBands, type Band } from './bands';
+import { buildSeries, downsampleSeries, type BodyMetric, type ChartPoint } from './series';
+
+export const CHART_PERIODS = ['oneMonth', 'threeMonths', 'oneYear', 'all'] as const;
+
+export type ChartPeriod = (typeof CHART_PERIODS)[number];
+
+export interface ChartRequest {
+  history: BodyHistory;
+  summary: BodySummary;
+  metric: BodyMetric;
+  period: ChartPeriod;
+  unit: WeightUnit;
+  today: LocalDate;
+}
+
+export interface Chart {
+  metric: BodyMetric;
+  /** Every point of the period, oldest first. Never empty. */
+  points: ChartPoint[];
+  /** The subset of `points` that the line is drawn through. */
+  linePoints: ChartPoint[];
+  bands: Band[];
+  timeAxis: TimeAxis;
+  valueAxis: ValueAxis;
+}
+
+export interface WeightChange {
+  /** In the display unit, with one decimal. */
+  difference: number;
+  sinceDate: LocalDate;
+}
+
+/** Each count includes today. */
+const PERIOD_DAY_COUNTS = { oneMonth: 30, threeMonths: 90, oneYear: 365 };
+
+/** About one point per 2 pt of plot width. */
+const MAXIMUM_LINE_POINT_COUNT = 160;
+
+/** Keeps day-to-day noise from filling the whole plot. The weight span is in kilograms. */
+const MINIMUM_VALUE_SPANS: Record<BodyMetric, number> = { weight: 4, bodyFat: 10, ffmi: 2, bmi: 2 };
+
+/** Returns null when the period holds no point. */
+export function prepareChart(request: ChartRequest): Chart | null {
+  const { history, summary, metric, period, unit, today } = request;
+  const periodStartDate = getPeriodStartDate(period, today);
+  const points = buildSeries(history, metric, unit, periodStartDate);
+  if (points.length === 0) return null;
+
+  const allTimeStartDate = [points[0].date, getPeriodStartDate('oneMonth', today)].sort()[0];
+  // After travel to the west, the latest entry can be dated tomorrow.
+  const endDate = [points[points.length - 1].date, today].sort()[1];
+  const linePoints = downsampleSeries(points, MAXIMUM_LINE_POINT_COUNT);
+  const minimumSpan = MINIMUM_VALUE_SPANS[metric];
+  return {
+    metric,
+    points,
+    linePoints,
+    bands: listBands(metric, summary, unit),
+    timeAxis: createTimeAxis(period === 'all' ? allTimeStartDate : periodStartDate, endDate),
+    valueAxis: createValueAxis(
+      linePoints.map((point) => point.value),
+      metric === 'weight' ? fromKilograms(minimumSpan, unit) : minimumSpan,
+    ),
+  };
+}
+
+/**
+ * Compares the latest weight with the first of `period`, or with the previous weighing when the
+ * period holds no earlier one. Returns null when every weight has the same date.
+ */
+export function calculateWeightChange(
+  request: Pick<ChartRequest, 'history' | 'period' | 'unit' | 'today'>,
+): WeightChange | null {
+  const { history, period, unit, today } = request;
+  const points = buildSeries(history, 'weight', unit, EARLIEST_ENTRY_DATE);
+  if (points.length < 2) return null;
+
+  const startDate = getPeriodStartDate(period, today);
+  const earlierPoints = points.slice(0, -1);
+  const baseline =
+    earlierPoints.find((point) => point.date >= startDate) ?? points[points.length - 2];
+  // Subtracting the displayed values makes the change agree with the history list.
+  const difference = roundTo(points[points.length - 1].value, 1) - roundTo(baseline.value, 1);
+  return { difference: roundTo(difference, 1), sinceDate: baseline.date };
+}
+
+function getPeriodStartDate(period: ChartPeriod, today: LocalDate): LocalDate {
+  return period === 'all' ? EARLIEST_ENTRY_DATE : addDays(today, 1 - PERIOD_DAY_COUNTS[period]);
+}
