@@ -35,6 +35,18 @@ export function updateWorkout(
   return updateRow(connection, WORKOUTS_TABLE, id, changes);
 }
 
+/** Makes an edit win over the version that it replaces, even after the clock was set back. */
+export async function advanceWorkoutVersion(
+  connection: SqlConnection,
+  id: string,
+  epochMs: number,
+): Promise<void> {
+  await connection.runAsync(
+    'UPDATE workouts SET updated_at = MAX(updated_at + 1, ?) WHERE id = ?',
+    [epochMs, id],
+  );
+}
+
 /** Also deletes the workout's sets and live state, by cascade. */
 export async function deleteWorkout(connection: SqlConnection, id: string): Promise<void> {
   await connection.runAsync('DELETE FROM workouts WHERE id = ?', [id]);

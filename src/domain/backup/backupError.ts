@@ -1,7 +1,7 @@
 import type { CollectionName } from './backupData';
 
 export interface RecordLocation {
-  collection: CollectionName;
+  collection: Exclude<CollectionName, 'settings'>;
   /** Zero-based index in the collection. */
   index: number;
   /** Null when the record has no readable id. */

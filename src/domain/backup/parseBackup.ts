@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BUNDLED_CATEGORIES } from '../exercises/bundledCatalog';
 import type { Language } from '../language';
-import { BACKUP_APP_ID, BACKUP_VERSION, type BackupData, type CollectionName } from './backupData';
+import { BACKUP_APP_ID, BACKUP_VERSION, type BackupData } from './backupData';
 import { BackupError, type FieldFault, type RecordLocation } from './backupError';
 import {
   decodeCategory,
@@ -89,7 +89,7 @@ export function decodeBackup(document: unknown, language: Language): ParsedBacku
 }
 
 function decodeCollection<FileRecord extends { id: string }, Decoded>(
-  collection: CollectionName,
+  collection: RecordLocation['collection'],
   values: readonly unknown[],
   schema: z.ZodType<FileRecord>,
   decodeRecord: (record: FileRecord) => Decoded,
@@ -131,7 +131,7 @@ function classifyIssue(issue: z.core.$ZodIssue): FieldFault {
 }
 
 function checkReferences<Field extends string>(
-  collection: CollectionName,
+  collection: RecordLocation['collection'],
   records: readonly ({ id: string } & Record<NoInfer<Field>, string | null>)[],
   field: Field,
   targets: readonly { id: string }[],

@@ -1,4 +1,92 @@
 import type { Translation } from '../../translation';
 import type { backup as source } from '../en/backup';
 
-export const backup: Translation<typeof source> = {};
+export const backup: Translation<typeof source> = {
+  export: 'Ekspor cadangan',
+  lastExport: 'Ekspor terakhir: {{date}}',
+  neverExported: 'Belum pernah diekspor dari ponsel ini',
+  exportCsv: 'Ekspor set sebagai CSV',
+  exportCsvHint: 'Untuk spreadsheet. Tidak bisa diimpor.',
+  import: 'Impor cadangan',
+  importHint: 'Ada pratinjau sebelum data berubah',
+  unavailable: 'Ekspor dan impor tersedia saat tidak ada set atau istirahat yang berjalan.',
+  working: {
+    export: 'Menyiapkan file',
+    check: 'Memeriksa file',
+    import: 'Mengimpor',
+  },
+  workingHint: 'Biarkan Repcall terbuka sampai selesai.',
+  preview: {
+    title: 'Impor cadangan ini?',
+    upToDateTitle: 'Tidak ada yang baru untuk diimpor',
+    exportedOn: 'Diekspor pada {{date}}',
+    added: '{{count}} baru',
+    updated: '{{count}} diperbarui',
+    kept: '{{count}} tetap',
+    rule: 'Jika ada entri yang sama, yang lebih baru dipakai. Data lain di ponsel ini tetap ada.',
+    upToDate: 'Semua isi file ini sudah ada di ponselmu.',
+    confirm: 'Impor',
+  },
+  imported: 'Cadangan diimpor',
+  collections: {
+    workouts: 'Latihan',
+    weights: 'Berat badan',
+    heights: 'Tinggi badan',
+    shapes: 'Bentuk tubuh',
+    categories: 'Kategori',
+    exercises: 'Gerakan',
+    settings: 'Setelan',
+  },
+  records: {
+    workouts: 'Latihan ke-{{number}}',
+    sets: 'Set ke-{{number}}',
+    weights: 'Berat badan ke-{{number}}',
+    heights: 'Tinggi badan ke-{{number}}',
+    shapes: 'Bentuk tubuh ke-{{number}}',
+    categories: 'Kategori ke-{{number}}',
+    exercises: 'Gerakan ke-{{number}}',
+    withId: '{{record}} (id “{{id}}”)',
+    file: 'File ini',
+  },
+  failure: {
+    export: 'Gagal mengekspor',
+    import: 'Gagal mengimpor',
+    unchanged: 'Tidak ada data di ponsel ini yang berubah.',
+    chooseAnother: 'Pilih file lain',
+  },
+  problems: {
+    unexpected: 'Pastikan ponsel masih punya ruang kosong, lalu coba lagi.',
+    tooLarge: 'Ukuran file melebihi {{limit}} MB, batas untuk cadangan.',
+    unreadable:
+      'File tidak bisa dibaca sebagai teks. Simpan cadangannya ke ponsel ini, lalu pilih lagi.',
+    notJson: 'File ini bukan teks JSON dalam UTF-8. Pilih file .json hasil “Ekspor cadangan”.',
+    damaged: 'File ini terpotong atau rusak. Salin atau ekspor ulang.',
+    notUtf8:
+      'File ini disimpan dengan pengodean lain, sehingga teksmu akan rusak. Simpan sebagai UTF-8.',
+    otherApp: 'File ini bukan cadangan Repcall. Mungkin berasal dari aplikasi lain.',
+    newerVersion:
+      'File ini dibuat oleh Repcall yang lebih baru (format {{version}}). Perbarui aplikasi, lalu impor lagi.',
+    missing: '{{record}} tidak memiliki “{{field}}”.',
+    outOfRange: '{{record}} berisi nilai di luar batas pada “{{field}}”.',
+    invalid: '{{record}} berisi nilai yang tidak valid pada “{{field}}”.',
+    invalidRecord: '{{record}} tidak bisa dibaca.',
+    duplicateId: '{{record}} memakai id yang sudah digunakan.',
+    danglingReference:
+      '{{record}} merujuk ke “{{targetId}}” pada “{{field}}”, yang tidak ada di file.',
+  },
+  csv: {
+    date: 'Tanggal',
+    time: 'Jam',
+    workout: 'Latihan',
+    exercise: 'Gerakan',
+    set: 'Set',
+    reps: 'Repetisi',
+    seconds: 'Detik',
+    secondSide: 'Sisi kedua',
+    load: 'Beban ({{unit}})',
+    tempo: 'Waktu per repetisi (dtk)',
+    work: 'Kerja (dtk)',
+    rest: 'Istirahat (dtk)',
+    notes: 'Catatan',
+  },
+};
