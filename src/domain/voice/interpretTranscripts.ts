@@ -1,0 +1,98 @@
+import type { WorkoutCommand } from '../workout/commands';
+import { separateOwnNumbers, type OwnNumberContext, type SeparatedTranscript } from './ownNumbers';
+import { containsCommandKeyword } from './parser/containsCommandKeyword';
+import type { Vocabulary } from './parser/createVocabulary';
+import { parseCommands } from './parser/parseCommands';
+import { splitWords } from './parser/splitWords';
+import { isSentenceEcho } from './sentenceEcho';
+
+export type Interpretation =
+  | { type: 'commands'; commands: WorkoutCommand[] }
+  | { type: 'ambiguousExercise'; exerciseIds: readonly string[] }
+  /** A value can contain one of the app's own numbers. It is never shortened by guessing. */
+  | { type: 'uncertainValue' }
+  | { type: 'none' };
+
+export interface HeardSpeech {
+  /** For the caption. */
+  text: string;
+  /** Changes only when the user says more, and not for the app's numbers or for punctuation. */
+  stableText: string;
+  hasKeyword: boolean;
+  interpretation: Interpretation;
+}
+
+interface TranscriptContext extends OwnNumberContext {
+  /** The sentence that the app has only just finished. */
+  recentSentence: string | null;
+  /** False on earbuds, whose microphone barely hears the app. */
+  isMicrophoneNearSpeaker: boolean;
+}
+
+/** Interprets the alternatives of one result, most likely first, leaving out the app's own speech. */
+export function interpretTranscripts(
+  [transcript, ...alternatives]: readonly string[],
+  vocabulary: Vocabulary,
+  context: TranscriptContext,
+): HeardSpeech | 'onlyNumbers' | 'sentenceEcho' {
+  const speech = interpretTranscript(transcript, vocabulary, context);
+  // A keyword that did not parse can be negated ("don't stop"), and an alternative can lose that.
+  if (typeof speech === 'string' || speech.hasKeyword || speech.interpretation.type !== 'none') {
+    return speech;
+  }
+  for (const alternative of alternatives) {
+    const candidate = interpretTranscript(alternative, vocabulary, context);
+    if (typeof candidate !== 'string' && candidate.interpretation.type !== 'none') return candidate;
+  }
+  return speech;
+}
+
+function interpretTranscript(
+  transcript: string,
+  vocabulary: Vocabulary,
+  context: TranscriptContext,
+): HeardSpeech | 'onlyNumbers' | 'sentenceEcho' {
+  const { recentSentence, isMicrophoneNearSpeaker } = context;
+  const separated = separateOwnNumbers(transcript, vocabulary.language, context);
+  if (separated.hasOnlyNumbers) return 'onlyNumbers';
+
+  const { withoutSurplus, withoutOwnNumbers } = separated;
+  const isEcho = (text: string): boolean =>
+    recentSentence !== null && isSentenceEcho(text, recentSentence, vocabulary.language);
+  if ([transcript, withoutSurplus, withoutOwnNumbers].some(isEcho)) return 'sentenceEcho';
+
+  return {
+    ...selectInterpretation(separated, vocabulary, isMicrophoneNearSpeaker),
+    stableText: splitWords(withoutOwnNumbers)
+      .map((word) => word.text)
+      .join(' '),
+    hasKeyword: containsCommandKeyword(withoutSurplus, vocabulary),
+  };
+}
+
+/** Parses with and without the numbers that can be the app's. A value must not depend on them. */
+function selectInterpretation(
+  { withoutSurplus, withoutOwnNumbers, hasMergedNumber }: SeparatedTranscript,
+  vocabulary: Vocabulary,
+  isMicrophoneNearSpeaker: boolean,
+): Pick<HeardSpeech, 'text' | 'interpretation'> {
+  const fullParse = parseText(withoutSurplus, vocabulary);
+  const reducedParse =
+    withoutOwnNumbers === withoutSurplus ? fullParse : parseText(withoutOwnNumbers, vocabulary);
+  const needsOwnNumbers =
+    fullParse.type !== 'none' && JSON.stringify(fullParse) !== JSON.stringify(reducedParse);
+  const text = needsOwnNumbers ? withoutSurplus : withoutOwnNumbers;
+  const interpretation = needsOwnNumbers ? fullParse : reducedParse;
+
+  const hasValue =
+    interpretation.type === 'commands' &&
+    interpretation.commands.some((command) => 'value' in command);
+  const isUncertain = isMicrophoneNearSpeaker && hasValue && (needsOwnNumbers || hasMergedNumber);
+  return { text, interpretation: isUncertain ? { type: 'uncertainValue' } : interpretation };
+}
+
+function parseText(text: string, vocabulary: Vocabulary): Interpretation {
+  const { commands, ambiguousExerciseIds } = parseCommands(text, vocabulary);
+  if (ambiguousExerciseIds) return { type: 'ambiguousExercise', exerciseIds: ambiguousExerciseIds };
+  return commands.length > 0 ? { type: 'commands', commands } : { type: 'none' };
+}
