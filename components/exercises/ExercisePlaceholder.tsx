@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
-import { MUSCLE_MAP_SIDES, MuscleFigure, type TargetMuscles } from './MuscleFigure';
+import {
+  hasTargetMuscles,
+  MUSCLE_MAP_SIDES,
+  MuscleFigure,
+  type TargetMuscles,
+} from './MuscleFigure';
 
 interface ExercisePlaceholderProps {
   muscles: TargetMuscles | undefined;
@@ -10,10 +15,9 @@ interface ExercisePlaceholderProps {
 
 /** Fills its parent for an exercise without an image: the muscle map, or an icon without muscles. */
 export function ExercisePlaceholder({ muscles, iconSize }: ExercisePlaceholderProps): ReactNode {
-  const hasMuscles = muscles && muscles.primaryMuscles.length + muscles.secondaryMuscles.length > 0;
   return (
     <View style={styles.placeholder}>
-      {hasMuscles ? (
+      {muscles && hasTargetMuscles(muscles) ? (
         MUSCLE_MAP_SIDES.map((side) => <MuscleFigure key={side} side={side} muscles={muscles} />)
       ) : (
         <Icon name="barbell" size={iconSize} color="primary" />

@@ -10,6 +10,10 @@ export const MUSCLE_MAP_SIDES = ['front', 'back'] as const;
 
 export type TargetMuscles = Pick<Exercise, 'primaryMuscles' | 'secondaryMuscles'>;
 
+export function hasTargetMuscles({ primaryMuscles, secondaryMuscles }: TargetMuscles): boolean {
+  return primaryMuscles.length + secondaryMuscles.length > 0;
+}
+
 interface MuscleFigureProps {
   side: (typeof MUSCLE_MAP_SIDES)[number];
   muscles: TargetMuscles;

@@ -43,6 +43,8 @@ export interface CatalogState extends CatalogSnapshot {
   reorderCategories(ids: string[]): Promise<void>;
   /** `ids` holds the exercises of one category. */
   reorderExercises(ids: string[]): Promise<void>;
+  /** Deletes those of `fileNames` that no saved exercise uses. Never rejects. */
+  deleteUnusedPictures(fileNames: string[]): Promise<void>;
 }
 
 export type CatalogStore = StoreApi<CatalogState>;
@@ -66,17 +68,28 @@ export async function createCatalogStore({
         return { previous: records, current: await loadCatalogRecords(connection) };
       });
       setState(createSnapshot(current));
-      // The edit is already committed, so a file that cannot be deleted must not fail it.
-      await Promise.allSettled(
-        listReleasedPictures(previous, current).map((fileName) =>
-          services.pictures.deletePicture(fileName),
-        ),
-      );
+      await deleteUnusedPictures(listPictureFileNames(previous));
+    }
+
+    async function deleteUnusedPictures(fileNames: string[]): Promise<void> {
+      if (fileNames.length === 0) return;
+      try {
+        // The read is queued behind any pending save, which may be about to use one of the files.
+        const usedFileNames = new Set(
+          listPictureFileNames(await database.read(loadCatalogRecords)),
+        );
+        for (const fileName of fileNames) {
+          if (!usedFileNames.has(fileName)) await services.pictures.deletePicture(fileName);
+        }
+      } catch {
+        // A file left behind costs only space, so it must not make a committed edit look failed.
+      }
     }
 
     return {
       ...createSnapshot(initialRecords),
       reloadCatalog: async () => setState(createSnapshot(await database.read(loadCatalogRecords))),
+      deleteUnusedPictures,
       restoreBuiltIns: () => commitEdit(applyBuiltInRestoration),
       saveCategory: (id, name, language) =>
         commitEdit((records) =>
@@ -114,10 +127,6 @@ async function writeChanges(
   }
 }
 
-/** Returns the picture files that `previous` refers to and `current` does not. */
-function listReleasedPictures(previous: CatalogRecords, current: CatalogRecords): string[] {
-  const usedFileNames = new Set(current.exercises.map((record) => record.pictureFileName));
-  return previous.exercises
-    .flatMap((record) => record.pictureFileName ?? [])
-    .filter((fileName) => !usedFileNames.has(fileName));
+function listPictureFileNames({ exercises }: CatalogRecords): string[] {
+  return exercises.flatMap((record) => record.pictureFileName ?? []);
 }

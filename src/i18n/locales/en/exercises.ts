@@ -72,7 +72,6 @@ export const exercises = {
     categoryTitle: 'No exercises yet',
     categoryMessage: 'Add the first one, then start it by tap or by name.',
     deletedTitle: 'This was deleted',
-    deletedMessage: 'Sets you have already done stay in History.',
   },
   category: { startAll: 'Start category' },
   detail: {
@@ -87,6 +86,7 @@ export const exercises = {
     secondaryMuscles: 'Supporting muscles',
   },
   form: {
+    hasErrors: 'Correct the fields marked in red, then save.',
     addTitle: 'New exercise',
     editTitle: 'Edit exercise',
     name: 'Name',
@@ -107,7 +107,6 @@ export const exercises = {
     steps: 'Steps (optional)',
     stepsHint: 'One step per line.',
     equipment: 'Equipment',
-    deleteExercise: 'Delete exercise',
   },
   errors: {
     nameEmpty: 'Enter a name.',

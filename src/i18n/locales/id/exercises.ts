@@ -71,7 +71,6 @@ export const exercises: Translation<typeof source> = {
     categoryTitle: 'Belum ada gerakan',
     categoryMessage: 'Tambahkan yang pertama, lalu mulai dengan mengetuk atau menyebut namanya.',
     deletedTitle: 'Sudah dihapus',
-    deletedMessage: 'Set yang sudah kamu lakukan tetap ada di Riwayat.',
   },
   category: { startAll: 'Mulai kategori ini' },
   detail: {
@@ -86,6 +85,7 @@ export const exercises: Translation<typeof source> = {
     secondaryMuscles: 'Otot pendukung',
   },
   form: {
+    hasErrors: 'Perbaiki isian yang ditandai merah, lalu simpan.',
     addTitle: 'Gerakan baru',
     editTitle: 'Ubah gerakan',
     name: 'Nama',
@@ -106,7 +106,6 @@ export const exercises: Translation<typeof source> = {
     steps: 'Langkah (opsional)',
     stepsHint: 'Satu langkah per baris.',
     equipment: 'Alat',
-    deleteExercise: 'Hapus gerakan',
   },
   errors: {
     nameEmpty: 'Isi namanya.',

@@ -70,7 +70,6 @@ export const exercises: Translation<typeof source> = {
     categoryTitle: '还没有动作',
     categoryMessage: '添加第一个动作，之后点一下或说出名称就能开始。',
     deletedTitle: '已被删除',
-    deletedMessage: '已完成的训练记录仍会保留。',
   },
   category: { startAll: '开始练这个分类' },
   detail: {
@@ -85,6 +84,7 @@ export const exercises: Translation<typeof source> = {
     secondaryMuscles: '辅助肌群',
   },
   form: {
+    hasErrors: '请先修改标红的内容，再保存。',
     addTitle: '新建动作',
     editTitle: '编辑动作',
     name: '名称',
@@ -104,7 +104,6 @@ export const exercises: Translation<typeof source> = {
     steps: '动作步骤（选填）',
     stepsHint: '每行写一个步骤。',
     equipment: '器械',
-    deleteExercise: '删除动作',
   },
   errors: {
     nameEmpty: '请输入名称。',

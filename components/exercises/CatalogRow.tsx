@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getTint, radius, spacing } from '../../src/theme';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { ExercisePoster } from './ExercisePoster';
+
+/** Below this window width, in points at the default text size, Start loses its label. */
+const MIN_WIDTH_FOR_START_LABEL = 370;
+
+interface CatalogRowProps {
+  name: string;
+  caption: string;
+  posterId: string | null;
+  onOpen: () => void;
+  /** Omit it when there is nothing to start. */
+  onStart?: () => void;
+}
+
+/** A category or an exercise in a list. */
+export function CatalogRow({
+  name,
+  caption,
+  posterId,
+  onOpen,
+  onStart,
+}: CatalogRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_START_LABEL;
+  const startLabel = t('exercises.startNamed', { name });
+
+  function renderStartButton(): ReactNode {
+    return isCompact ? (
+      <IconButton
+        icon="play"
+        iconSize={18}
+        color="primary"
+        label={startLabel}
+        onPress={onStart}
+        style={styles.startIcon}
+      />
+    ) : (
+      <Button
+        size="small"
+        variant="tonal"
+        icon="play"
+        label={t('common.start')}
+        aria-label={startLabel}
+        onPress={onStart}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.row}>
+      <Touchable onPress={onOpen} style={styles.content}>
+        <ExercisePoster exerciseId={posterId} size={isCompact ? 60 : 72} />
+        <View style={styles.text}>
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        </View>
+      </Touchable>
+      {onStart && renderStartButton()}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+  },
+  text: { flex: 1, gap: 2 },
+  startIcon: { borderRadius: radius.pill, backgroundColor: getTint('primary') },
+});

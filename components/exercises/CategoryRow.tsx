@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Category } from '../../src/domain/exercises/exercise';
+import { useCategoryExercises } from '../../src/hooks/exercises/useCategoryExercises';
+import { useStartExercise } from '../../src/hooks/exercises/useStartExercise';
+import { useAppNavigation } from '../../src/hooks/useAppNavigation';
+import { useLanguage } from '../../src/hooks/useLanguage';
+import { CatalogRow } from './CatalogRow';
+
+export function CategoryRow({ category }: { category: Category }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const startExercise = useStartExercise();
+  const exercises = useCategoryExercises(category.id);
+  const firstExercise = exercises.at(0);
+
+  return (
+    <CatalogRow
+      name={category.names[language]}
+      caption={t('exercises.exerciseCount', { count: exercises.length })}
+      posterId={firstExercise?.id ?? null}
+      onOpen={() => navigation.navigate('Category', { categoryId: category.id })}
+      onStart={firstExercise && (() => startExercise(firstExercise))}
+    />
+  );
+}

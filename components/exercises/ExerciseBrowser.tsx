@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExerciseSearch } from '../../src/hooks/exercises/useExerciseSearch';
+import { useAppNavigation } from '../../src/hooks/useAppNavigation';
+import { useCatalog } from '../../src/hooks/useAppStores';
+import { EmptyState } from '../ui/EmptyState';
+import { Text } from '../ui/Text';
+import { CatalogList } from './CatalogList';
+import { CategoryRow } from './CategoryRow';
+import { EquipmentFilterBar } from './EquipmentFilterBar';
+import { ExerciseRow } from './ExerciseRow';
+import { SearchBar } from './SearchBar';
+
+/** The categories, replaced by matching exercises while there is a query or a filter. */
+export function ExerciseBrowser(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { categories, exercises } = useCatalog();
+  const { query, setQuery, equipmentFilter, setEquipmentFilter, results } = useExerciseSearch();
+
+  return (
+    <>
+      <SearchBar query={query} exerciseCount={exercises.length} onChange={setQuery} />
+      <EquipmentFilterBar value={equipmentFilter} onChange={setEquipmentFilter} />
+      {results === null ? (
+        <CatalogList
+          key="categories"
+          data={categories}
+          renderItem={({ item }) => <CategoryRow category={item} />}
+        />
+      ) : (
+        <CatalogList
+          key={equipmentFilter}
+          data={results}
+          renderItem={({ item }) => <ExerciseRow exercise={item} />}
+          ListHeaderComponent={
+            results.length > 0 ? (
+              <Text aria-live="polite" variant="caption" color="textMuted">
+                {t('exercises.exerciseCount', { count: results.length })}
+              </Text>
+            ) : null
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="search"
+              title={t('exercises.search.emptyTitle')}
+              message={t('exercises.search.emptyMessage')}
+              action={{
+                label: t('exercises.editing.addExercise'),
+                onPress: () => navigation.navigate('ExerciseForm', {}),
+              }}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}

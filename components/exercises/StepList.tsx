@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getTint, radius, spacing } from '../../src/theme';
+import { Text } from '../ui/Text';
+
+export function StepList({ steps }: { steps: string[] }): ReactNode {
+  const { t } = useTranslation();
+  if (steps.length === 0) return <Text color="textMuted">{t('exercises.detail.noSteps')}</Text>;
+  return (
+    <View role="list" style={styles.list}>
+      {steps.map((step, index) => (
+        <View key={index} role="listitem" accessible style={styles.step}>
+          <View style={styles.badge}>
+            <Text variant="smallLabel" color="primary">
+              {index + 1}
+            </Text>
+          </View>
+          <Text style={styles.text}>{step}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  badge: {
+    minWidth: 26,
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: getTint('primary'),
+  },
+  text: { flex: 1, paddingTop: 2 },
+});
