@@ -1,4 +1,5 @@
 import type { WeightUnit } from '../units/weight';
+import type { ParameterName } from './parameters';
 
 /** Commands without an argument. */
 export type ControlCommandType =
@@ -32,3 +33,10 @@ export type WorkoutCommand =
   /** Without `unit`, `value` is in the user's unit. A `value` of 0 removes the load. */
   | { type: 'changeLoad'; value: number; unit?: WeightUnit }
   | { type: 'loadExercise'; exerciseId: string };
+
+export const PARAMETER_COMMANDS: Record<ParameterName, ValueCommandType> = {
+  reps: 'changeRepCount',
+  speedSec: 'changeRepDuration',
+  restSec: 'changeRestDuration',
+  sets: 'changeSetCount',
+};

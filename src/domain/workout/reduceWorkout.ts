@@ -1,0 +1,79 @@
+import { applyCommands } from './applyCommands';
+import type { WorkoutCommand } from './commands';
+import { handleResume } from './controlRules';
+import { handleDueDeadlines } from './deadlineRules';
+import { loadExercise, refreshExercise } from './exerciseRules';
+import { restoreLiveState, type LiveState } from './liveState';
+import { pauseBeforeCountdown, startCountdown } from './phaseRules';
+import { closeSession, reopenSession } from './session';
+import type { Transition, WorkoutContext, WorkoutEffects } from './transition';
+import { isResting, type ExerciseQueue, type WorkoutState } from './workoutState';
+
+export type WorkoutEvent =
+  | { type: 'timeout' }
+  | { type: 'commands'; commands: readonly WorkoutCommand[] }
+  | { type: 'queueSelected'; queue: ExerciseQueue; exerciseId: string }
+  | { type: 'announcementEnded' }
+  | { type: 'callChanged'; isActive: boolean }
+  | { type: 'catalogChanged' }
+  | { type: 'relaunched'; liveState: LiveState }
+  | { type: 'recoveryAccepted' }
+  | { type: 'recoveryDeclined' }
+  | { type: 'finishUndone' };
+
+/** Holds every workout rule. It does not change `previousState` and performs no I/O. */
+export function reduceWorkout(
+  previousState: WorkoutState,
+  event: WorkoutEvent,
+  context: WorkoutContext,
+): { state: WorkoutState; effects: WorkoutEffects } {
+  const effects: WorkoutEffects = { cues: [], announcements: [], replies: [], writes: [] };
+  const transition: Transition = { ...effects, state: { ...previousState }, context };
+  // An event can arrive ahead of an overdue timeout, and can itself make a cue due.
+  handleDueDeadlines(transition);
+  applyEvent(transition, event);
+  handleDueDeadlines(transition);
+  return { state: transition.state, effects };
+}
+
+function applyEvent(transition: Transition, event: WorkoutEvent): void {
+  const { state, context } = transition;
+  switch (event.type) {
+    case 'timeout':
+      return;
+    case 'commands':
+      state.isRecoveryPending = false;
+      return applyCommands(transition, event.commands);
+    case 'queueSelected':
+      state.queue = event.queue;
+      return loadExercise(transition, event.exerciseId);
+    case 'announcementEnded':
+      if (state.phase === 'announcing') startCountdown(transition, context.time.monotonicMs);
+      return;
+    case 'callChanged':
+      return handleCall(transition, event.isActive);
+    case 'catalogChanged':
+      return refreshExercise(transition);
+    case 'relaunched':
+      return restoreLiveState(transition, event.liveState);
+    case 'recoveryAccepted':
+      state.isRecoveryPending = false;
+      if (state.phase === 'paused') handleResume(transition);
+      return;
+    case 'recoveryDeclined':
+      state.isRecoveryPending = false;
+      closeSession(transition, 'lastSet');
+      return;
+    case 'finishUndone':
+      return reopenSession(transition);
+  }
+}
+
+/** A call silences the cues and pauses counting. A rest keeps running. */
+function handleCall(transition: Transition, isActive: boolean): void {
+  const { state } = transition;
+  state.isCallActive = isActive;
+  if (!isActive) return;
+  transition.cues.push({ type: 'clearSpeech' });
+  if (state.phase !== 'idle' && !isResting(state)) pauseBeforeCountdown(transition, 'call');
+}

@@ -1,0 +1,64 @@
+import type { Catalog } from '../exercises/exercise';
+import type { SetRecord, Workout } from '../history/workoutRecords';
+import type { Settings } from '../settings';
+import type { Message, Notice, Refusal } from './messages';
+import type { WorkoutState } from './workoutState';
+
+export interface Time {
+  monotonicMs: number;
+  epochMs: number;
+}
+
+/** Everything outside the state that a transition depends on. */
+export interface WorkoutContext {
+  time: Time;
+  settings: Settings;
+  catalog: Catalog;
+  /** The load of each exercise's most recent set. */
+  latestLoadsKg: ReadonlyMap<string, number>;
+  createId(): string;
+}
+
+export type Cue =
+  | { type: 'number'; value: number }
+  | { type: 'sound'; name: 'tick' | 'start' }
+  | { type: 'haptic' }
+  | { type: 'clearSpeech' };
+
+export type Write =
+  | { type: 'insertWorkout'; workout: Workout }
+  | { type: 'updateWorkout'; workoutId: string; changes: Partial<Workout> }
+  | { type: 'deleteWorkout'; workoutId: string }
+  | { type: 'insertSet'; set: SetRecord }
+  | { type: 'updateSet'; set: SetRecord };
+
+export interface WorkoutEffects {
+  cues: Cue[];
+  /** Spoken whatever caused them. */
+  announcements: Message[];
+  /** Answers to commands. Spoken only when the commands were spoken. */
+  replies: Message[];
+  /** Committed together, in order. */
+  writes: Write[];
+}
+
+/**
+ * The working copy for one `reduceWorkout` call. The rules assign to the fields of `state` and
+ * append to the effects; they replace nested objects and never mutate them.
+ */
+export interface Transition extends WorkoutEffects {
+  state: WorkoutState;
+  context: WorkoutContext;
+}
+
+export function replyWithNotice(transition: Transition, notice: Notice): void {
+  transition.replies.push({ type: 'notice', notice });
+}
+
+export function refuseCommand(transition: Transition, refusal: Refusal): void {
+  transition.replies.push({ type: 'refusal', refusal });
+}
+
+export function announceNotice(transition: Transition, notice: Notice): void {
+  transition.announcements.push({ type: 'notice', notice });
+}
