@@ -30,6 +30,9 @@ export const radius = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** From this system font scale on, side-by-side controls are stacked. */
+export const LARGE_FONT_SCALE = 1.3;
+
 /** Font family names by weight, as registered in app/useAppFonts.ts. */
 export const fonts = {
   400: 'Inter_400Regular',

@@ -1,0 +1,34 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, useState, type ReactNode } from 'react';
+import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+/**
+ * A bottom sheet above the whole app. Its children mount afresh on each opening, and render
+ * through a portal: keep a text field's state inside them, or typing lags by one render.
+ */
+export function Sheet(props: SheetPanelProps): ReactNode {
+  const { isVisible } = props;
+  // The last visible props keep the content in place while the sheet slides out.
+  const [visibleProps, setVisibleProps] = useState<SheetPanelProps | null>(null);
+  const [wasVisible, setWasVisible] = useState(false);
+  const [openingCount, setOpeningCount] = useState(0);
+
+  if (isVisible && props !== visibleProps) setVisibleProps(props);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    if (isVisible) setOpeningCount(openingCount + 1);
+  }
+
+  useEffect(() => {
+    if (isVisible || !visibleProps) return;
+    const timeoutId = setTimeout(() => setVisibleProps(null), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isVisible, visibleProps]);
+
+  if (!visibleProps) return null;
+  return (
+    <Portal key={openingCount}>
+      <SheetPanel {...visibleProps} isVisible={isVisible} />
+    </Portal>
+  );
+}

@@ -1,0 +1,126 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme';
+import { IconButton } from './IconButton';
+import { Numeral } from './Numeral';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const REPEAT_INTERVAL_MS = 90;
+
+interface StepperProps {
+  label: string;
+  valueText: string;
+  canDecrease: boolean;
+  canIncrease: boolean;
+  onStep: (direction: -1 | 1) => void;
+  /** Opens direct entry. */
+  onPressValue?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Stepper({
+  label,
+  valueText,
+  canDecrease,
+  canIncrease,
+  onStep,
+  onPressValue,
+  style,
+}: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const value = (
+    <>
+      <Numeral size={24} numberOfLines={1} adjustsFontSizeToFit>
+        {valueText}
+      </Numeral>
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </>
+  );
+  return (
+    <View style={[styles.stepper, style]}>
+      <StepButton
+        icon="remove"
+        label={t('common.decrease', { name: label })}
+        isEnabled={canDecrease}
+        onStep={() => onStep(-1)}
+      />
+      {onPressValue ? (
+        <Touchable
+          aria-label={`${label}: ${valueText}`}
+          onPress={onPressValue}
+          style={styles.value}
+        >
+          {value}
+        </Touchable>
+      ) : (
+        <View style={styles.value}>{value}</View>
+      )}
+      <StepButton
+        icon="add"
+        label={t('common.increase', { name: label })}
+        isEnabled={canIncrease}
+        onStep={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+interface StepButtonProps {
+  icon: 'add' | 'remove';
+  label: string;
+  isEnabled: boolean;
+  onStep: () => void;
+}
+
+/** Steps once on a press, and repeatedly during a long press. */
+function StepButton({ icon, label, isEnabled, onStep }: StepButtonProps): ReactNode {
+  const [isRepeating, setIsRepeating] = useState(false);
+  const repeatStep = useEffectEvent(onStep);
+
+  // A button that becomes disabled while held may get no press-out event.
+  if (isRepeating && !isEnabled) setIsRepeating(false);
+
+  useEffect(() => {
+    if (!isRepeating) return;
+    const intervalId = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isRepeating]);
+
+  return (
+    <IconButton
+      icon={icon}
+      label={label}
+      disabled={!isEnabled}
+      onPress={onStep}
+      onLongPress={() => setIsRepeating(true)}
+      onPressOut={() => setIsRepeating(false)}
+      style={styles.stepButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  stepButton: { backgroundColor: colors.raised },
+  value: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  label: { fontSize: 12, lineHeight: 15 },
+});
