@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ExerciseDetailSheet } from '../../components/exercises/ExerciseDetailSheet';
+import { CounterStage } from '../../components/train/CounterStage';
+import { ExerciseStrip } from '../../components/train/ExerciseStrip';
+import { ParameterSteppers } from '../../components/train/ParameterSteppers';
+import { QuickActions } from '../../components/train/QuickActions';
+import { TrainHeader } from '../../components/train/TrainHeader';
+import { TransportControls } from '../../components/train/TransportControls';
+import { ValueEntryForm } from '../../components/train/ValueEntryForm';
+import { WriteFailureBanner } from '../../components/train/WriteFailureBanner';
+import { screenStyles } from '../../components/ui/Screen';
+import { Sheet } from '../../components/ui/Sheet';
+import { CommandHelpSheet } from '../../components/voice/CommandHelpSheet';
+import { VoiceCaption } from '../../components/voice/VoiceCaption';
+import { useSendCommand } from '../../src/hooks/train/useSendCommand';
+import {
+  useValueEntry,
+  type EntryName,
+  type ValueEntry,
+} from '../../src/hooks/train/useValueEntry';
+import { spacing } from '../../src/theme';
+
+export function TrainScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const sendCommand = useSendCommand();
+  const createEntry = useValueEntry();
+  const [entry, setEntry] = useState<ValueEntry | null>(null);
+  const [shownExerciseId, setShownExerciseId] = useState<string | null>(null);
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const openEntry = (name: EntryName): void => setEntry(createEntry(name));
+
+  return (
+    <View style={[screenStyles.screen, { paddingTop: insets.top }]}>
+      <TrainHeader onShowExercise={setShownExerciseId} />
+      <ExerciseStrip onShowExercise={setShownExerciseId} />
+      <WriteFailureBanner />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <CounterStage onEnterValue={openEntry} />
+        <VoiceCaption onOpenHelp={() => setIsHelpVisible(true)} />
+        <View style={styles.controls}>
+          <ParameterSteppers onEnterValue={openEntry} />
+          <QuickActions />
+        </View>
+      </ScrollView>
+      <TransportControls />
+
+      <Sheet isVisible={entry !== null} title={entry?.title ?? ''} onClose={() => setEntry(null)}>
+        {entry && (
+          <ValueEntryForm
+            entry={entry}
+            onSubmit={(value) => {
+              sendCommand(entry.createCommand(value));
+              setEntry(null);
+            }}
+          />
+        )}
+      </Sheet>
+      <ExerciseDetailSheet exerciseId={shownExerciseId} onClose={() => setShownExerciseId(null)} />
+      <CommandHelpSheet isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  controls: { gap: spacing.sm },
+});

@@ -1,0 +1,92 @@
+import path from 'node:path';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type {} from '../../dev/devControls';
+import type { Language } from '../../src/domain/language';
+import { createI18n } from '../../src/i18n/createI18n';
+import type { TabParamList } from '../../src/routes';
+
+/** Long enough for a sheet or a screen transition to end. */
+const ANIMATION_SETTLE_MS = 500;
+
+/** The running app, as a test drives it. */
+export class AppPage {
+  readonly t: TFunction;
+
+  constructor(
+    readonly page: Page,
+    readonly language: Language,
+    private readonly screenshotDirectory: string,
+  ) {
+    this.t = createI18n(language).t;
+  }
+
+  /** Starts the app. A second call is a kill and a relaunch: only stored data survives it. */
+  async launch(): Promise<void> {
+    await this.page.goto('/');
+    await expect(this.page.getByTestId('counter')).toBeVisible({ timeout: 120_000 });
+  }
+
+  async loadSampleData(workoutCount?: number, setsPerWorkout?: number): Promise<void> {
+    await this.page.evaluate((counts) => devControls.loadSampleData(...counts), [
+      workoutCount,
+      setsPerWorkout,
+    ] as const);
+    await this.launch();
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Ignores the tabs and stacked screens that stay mounted behind the visible one. */
+  getText(text: string | RegExp): Locator {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true });
+  }
+
+  /** The topmost sheet. */
+  getSheet(): Locator {
+    return this.page.getByRole('dialog').last();
+  }
+
+  async openTab(tab: keyof TabParamList): Promise<void> {
+    await this.page.getByRole('tab', { name: this.t(`common.tabs.${tab}`) }).click();
+  }
+
+  /** Fires every timer on the way. Time also passes at its normal rate between calls. */
+  async advanceTime(durationMs: number): Promise<void> {
+    await this.page.clock.runFor(durationMs);
+  }
+
+  /** Advances in small steps until the ring shows `phase`. */
+  async advanceToPhase(phase: 'idle' | 'work' | 'rest'): Promise<void> {
+    const phaseLabel = this.page.getByTestId('counter-phase');
+    while ((await phaseLabel.textContent()) !== this.t(`train.phases.${phase}`))
+      await this.advanceTime(500);
+  }
+
+  async turnMicrophoneOn(): Promise<void> {
+    await this.page.getByTestId('microphone-button').click();
+    await this.page.waitForFunction(() => devControls.isListening());
+  }
+
+  /** Waits until the app listens, then delivers `transcript` as a final result. */
+  async sayCommand(transcript: string): Promise<void> {
+    while (!(await this.page.evaluate((text) => devControls.emitTranscript(text), transcript))) {
+      await this.advanceTime(200);
+    }
+  }
+
+  async getSpokenTexts(): Promise<string[]> {
+    return this.page.evaluate(() => devControls.getUtterances().map(({ text }) => text));
+  }
+
+  async captureScreen(name: string): Promise<void> {
+    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await this.page.screenshot({ path: path.join(this.screenshotDirectory, `${name}.png`) });
+  }
+}

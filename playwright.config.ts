@@ -1,0 +1,53 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+import type { AppOptions } from './e2e/support/fixtures';
+import { LANGUAGES } from './src/domain/language';
+
+const BASE_URL = 'http://localhost:8081';
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+
+/** Returns CHROMIUM_PATH, or the first Chromium on PATH, or undefined for Playwright's own. */
+function findChromium(): string | undefined {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = BROWSER_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+}
+
+const screenProjects = LANGUAGES.flatMap((language) =>
+  [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT].map((viewport) => ({
+    name: `screens-${language}-${viewport.width}`,
+    testMatch: '*.screens.ts',
+    use: { language, viewport, deviceScaleFactor: 2 },
+  })),
+);
+
+export default defineConfig<AppOptions>({
+  testDir: 'e2e',
+  outputDir: 'output/playwright',
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: BASE_URL,
+    viewport: PHONE_VIEWPORT,
+    timezoneId: 'Asia/Jakarta',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+  },
+  projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...screenProjects],
+  webServer: {
+    command: 'npm run dev',
+    url: BASE_URL,
+    env: { BROWSER: 'none' },
+    reuseExistingServer: !process.env.CI,
+    timeout: 180_000,
+  },
+});
