@@ -1,11 +1,21 @@
 import type { LocalDate } from '../localDate';
 import type { HeightEntry, ShapeEntry, WeightEntry } from './bodyRecords';
 
+export const ENTRY_KINDS = ['weight', 'height', 'shape'] as const;
+
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+export type BodyEntry = WeightEntry | HeightEntry | ShapeEntry;
+
 /** Each list is sorted by `date`, then by `updatedAt`. */
 export interface BodyHistory {
   weights: readonly WeightEntry[];
   heights: readonly HeightEntry[];
   shapes: readonly ShapeEntry[];
+}
+
+export function listEntries(history: BodyHistory, kind: EntryKind): readonly BodyEntry[] {
+  return history[`${kind}s`];
 }
 
 /** Returns the last of the sorted `entries` that is dated `date` or earlier. */

@@ -5,7 +5,7 @@ import { isInRange } from '../range';
 import { INCHES_PER_FOOT, toCentimeters } from '../units/height';
 import { parseDecimal } from '../units/parseDecimal';
 import { roundTo } from '../units/roundTo';
-import { toKilograms, WEIGHT_UNITS } from '../units/weight';
+import { toKilograms, WEIGHT_UNITS, type WeightUnit } from '../units/weight';
 import { EARLIEST_ENTRY_DATE, HEIGHT_LIMITS_CM, WEIGHT_LIMITS_KG } from './bodyLimits';
 
 export type FieldErrorCode =
@@ -13,7 +13,7 @@ export type FieldErrorCode =
 
 export interface WeightFormValues {
   weight: string;
-  unit: (typeof WEIGHT_UNITS)[number];
+  unit: WeightUnit;
   date: LocalDate;
 }
 
@@ -40,6 +40,12 @@ export function createPastDateSchema(today: LocalDate): z.ZodType<LocalDate, Loc
     .date({ error: 'invalidDate', abort: true })
     .refine((date) => date >= EARLIEST_ENTRY_DATE, 'invalidDate')
     .refine((date) => date <= today, 'futureDate');
+}
+
+/** For a date that is the only typed field of its form. */
+export function findDateError(date: LocalDate, today: LocalDate): FieldErrorCode | undefined {
+  const { error } = createPastDateSchema(today).safeParse(date);
+  return error?.issues[0].message as FieldErrorCode | undefined;
 }
 
 export function createWeightFormSchema(today: LocalDate): z.ZodType<WeightInput, WeightFormValues> {

@@ -12,6 +12,16 @@ export function getWeightDecimalCount(kg: number, unit: WeightUnit): number {
   return !isConverted && hasAtMostDecimals(value, 2) && !hasAtMostDecimals(value, 1) ? 2 : 1;
 }
 
+/** Subtracts the one-decimal values in `unit`, so that the result agrees with what is shown. */
+export function calculateWeightDifference(
+  earlierKg: number,
+  laterKg: number,
+  unit: WeightUnit,
+): number {
+  const toDisplayed = (kg: number): number => roundTo(fromKilograms(kg, unit), 1);
+  return roundTo(toDisplayed(laterKg) - toDisplayed(earlierKg), 1);
+}
+
 function hasAtMostDecimals(value: number, decimalCount: number): boolean {
   return Math.abs(value - roundTo(value, decimalCount)) < 1e-9;
 }

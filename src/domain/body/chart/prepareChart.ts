@@ -1,9 +1,9 @@
 import { addDays, type LocalDate } from '../../localDate';
-import { roundTo } from '../../units/roundTo';
 import { fromKilograms, type WeightUnit } from '../../units/weight';
-import type { BodyHistory } from '../bodyHistory';
+import { findEntryInForce, type BodyHistory } from '../bodyHistory';
 import { EARLIEST_ENTRY_DATE } from '../bodyLimits';
 import type { BodySummary } from '../summarizeBody';
+import { calculateWeightDifference } from '../weightDisplay';
 import { createTimeAxis, createValueAxis, type TimeAxis, type ValueAxis } from './axes';
 import { listBands, type Band } from './bands';
 import { buildSeries, downsampleSeries, type BodyMetric, type ChartPoint } from './series';
@@ -80,16 +80,17 @@ export function calculateWeightChange(
   request: Pick<ChartRequest, 'history' | 'period' | 'unit' | 'today'>,
 ): WeightChange | null {
   const { history, period, unit, today } = request;
-  const points = buildSeries(history, 'weight', unit, EARLIEST_ENTRY_DATE);
-  if (points.length < 2) return null;
-
+  const latestWeight = history.weights.at(-1);
+  const earlierWeights = history.weights.filter((weight) => weight.date !== latestWeight?.date);
   const startDate = getPeriodStartDate(period, today);
-  const earlierPoints = points.slice(0, -1);
-  const baseline =
-    earlierPoints.find((point) => point.date >= startDate) ?? points[points.length - 2];
-  // Subtracting the displayed values makes the change agree with the history list.
-  const difference = roundTo(points[points.length - 1].value, 1) - roundTo(baseline.value, 1);
-  return { difference: roundTo(difference, 1), sinceDate: baseline.date };
+  const firstWeight =
+    earlierWeights.find((weight) => weight.date >= startDate) ?? earlierWeights.at(-1);
+  const baseline = firstWeight && findEntryInForce(earlierWeights, firstWeight.date);
+  if (!latestWeight || !baseline) return null;
+  return {
+    difference: calculateWeightDifference(baseline.kg, latestWeight.kg, unit),
+    sinceDate: baseline.date,
+  };
 }
 
 function getPeriodStartDate(period: ChartPeriod, today: LocalDate): LocalDate {
