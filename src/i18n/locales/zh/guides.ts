@@ -1,4 +1,60 @@
 import type { Translation } from '../../translation';
 import type { guides as source } from '../en/guides';
 
-export const guides: Translation<typeof source> = {};
+export const guides: Translation<typeof source> = {
+  goal: '目标',
+  goals: { loseFat: '减脂', buildMuscle: '增肌', gainWeight: '增重' },
+  suggestion: '{{reason}}，建议{{goal}}。',
+  reasons: {
+    underweight: '你的身体评估为偏瘦',
+    healthy: '你的身体评估为健康',
+    muscular: '你的身体评估为肌肉发达',
+    slightlyHighFat: '你的体脂略高',
+    excessFat: '你的体脂明显高于健康范围',
+    highFatLowWeight: '你的体脂偏高，但体重已经偏低',
+  },
+  noSuggestion: '在“身体”页得到评估结果后，这里会给出建议目标。',
+  today: '{{weekday}} · 今天',
+  food: {
+    title: '饮食指南',
+    cuisine: '菜系',
+    cuisines: { indonesian: '印尼菜', chinese: '中餐', western: '西餐' },
+    slots: { breakfast: '早餐', lunch: '午餐', dinner: '晚餐', snack: '加餐' },
+    servingSeparator: '、',
+    portion: '你的分量 · {{goal}}',
+    measures: '用自己的手来量：1 掌心是手掌（不含手指）的大小和厚度，1 拳大约是一杯。',
+    tips: {
+      loseFat: '先吃蛋白质和蔬菜，少放油，用白水代替含糖饮料。',
+      buildMuscle: '每餐都要有蛋白质，加餐放在训练前后两小时内。',
+      gainWeight: '每一餐都别落下。一次吃不完就分成两份，过一小时再吃。',
+    },
+    disclaimer: '以上是给健康成年人的一般建议。如有过敏、疾病或正在孕期，请咨询医生或营养师。',
+  },
+  week: {
+    title: '一周训练',
+    place: '地点',
+    places: { gym: '健身房', home: '居家' },
+    focuses: {
+      fullBody: '全身',
+      upperBody: '上肢',
+      lowerBody: '下肢',
+      push: '推力训练',
+      pull: '拉力训练',
+      core: '核心',
+      cardioCore: '有氧与核心',
+      recovery: '放松恢复',
+      rest: '休息日',
+    },
+    startDay: '开始{{weekday}}：{{focus}}',
+    showDay: '查看{{weekday}}：{{focus}}',
+    loadHint: '在训练页载入这个动作',
+    restMessage: '肌肉是在休息时生长的。好好睡一觉，想活动就出去散散步。',
+    emptyMessage: '这一天的动作都已被你删除，可以在“设置”中恢复。',
+    tips: {
+      loseFat: '力量训练能在减脂时保住肌肉。平时再多快走一走。',
+      buildMuscle: '每组做到还能再做一两次时停下。觉得轻松了，就加次数或加重量。',
+      gainWeight: '每周认真练三天，中间留出休息。每周试着加一点次数或重量。',
+    },
+    disclaimer: '时长包含组间休息，并按你为每个动作设定的数值计算。先热身，感到疼痛就停下。',
+  },
+};
