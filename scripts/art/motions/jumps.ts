@@ -1,0 +1,235 @@
+// The jumping exercises of the cardio category.
+import type { MotionTable, PartialPose } from '../motion/motionFormat';
+import { bendArm, HIGH_PLANK, SQUAT_STANCE } from './poses';
+import { alternateSides, createRepetition } from './sequences';
+
+const BOX_TOP_STANCE: PartialPose = { legs: { position: [0.15, 0.45, 0.8] } };
+
+export const JUMP_MOTIONS: MotionTable = {
+  'jumping-jack': {
+    durationSeconds: 1.2,
+    view: { yaw: 18, pitch: 10 },
+    floor: 'disc',
+    posterTime: 0.5,
+    base: { arms: { fingerCurl: 0.05 } },
+    keyframes: createRepetition(
+      { rootPosition: [0, 0.925, -0.01], legs: { position: [0.085, 0, 0.115], foot: [4, 5, 0] } },
+      {
+        rootPosition: [0, 1.05, 0.03],
+        arms: { reach: [88, 10, 0.98], elbow: [0, -0.5, -1], palm: [0, -0.4, 1] },
+        legs: { position: [0.27, 0.08, 0.115], foot: [28, 12, 0] },
+      },
+      {
+        rootPosition: [0, 0.865, -0.01],
+        arms: { reach: [158, 15, 0.96], elbow: [1, 0, -0.2], palm: [-0.5, 0, 1] },
+        legs: { position: [0.44, 0, 0.115], foot: [4, 20, 0], kneeTurnOut: 18 },
+      },
+    ),
+  },
+  'jump-rope': {
+    durationSeconds: 0.8,
+    view: { yaw: 26, pitch: 8 },
+    floor: 'disc',
+    equipment: [{ type: 'jumpRope', turnCount: 1, underfootTime: 0.5 }],
+    posterTime: 0,
+    base: {
+      arms: { anchor: 'chest', elbow: [0.2, -0.5, -1], palm: [0, 0.5, 1], fingerCurl: 1 },
+      legs: { position: [0.08, 0, 0.115] },
+    },
+    keyframes: createRepetition(
+      {
+        rootPosition: [0, 0.93, 0.02],
+        arms: { position: [0.36, -0.37, 0.15] },
+        legs: { foot: [10, 4, 0] },
+      },
+      {
+        rootPosition: [0, 1.005, 0.04],
+        arms: { position: [0.36, -0.4, 0.15] },
+        legs: { foot: [32, 4, 0] },
+      },
+      {
+        rootPosition: [0, 1.11, 0.04],
+        arms: { position: [0.36, -0.44, 0.12] },
+        legs: { position: [0.08, 0.11, 0.115], foot: [36, 4, 0] },
+      },
+    ),
+  },
+  'jump-squat': {
+    durationSeconds: 1.8,
+    view: { yaw: 52, pitch: 8 },
+    floor: 'disc',
+    posterTime: 0.5,
+    base: {
+      arms: { anchor: 'chest', elbow: [0.3, -0.8, -0.6], fingerCurl: 0.5 },
+      legs: SQUAT_STANCE,
+    },
+    keyframes: createRepetition(
+      {
+        rootPosition: [0, 0.49, -0.22],
+        rootRotation: [36, 0, 0],
+        head: [-24, 0, 0],
+        arms: { position: [0.14, 0.02, 0.38] },
+      },
+      {
+        rootPosition: [0, 0.78, -0.1],
+        rootRotation: [20, 0, 0],
+        head: [-12, 0, 0],
+        arms: { position: [0.27, -0.3, 0.33] },
+      },
+      {
+        rootPosition: [0, 0.97, 0.03],
+        arms: { position: [0.3, -0.51, 0.02] },
+        legs: { foot: [38, 18, 0] },
+      },
+      {
+        rootPosition: [0, 1.26, 0.05],
+        arms: { position: [0.3, -0.43, -0.32], elbow: [0.3, 0.4, -1] },
+        legs: { position: [0.2, 0.25, 0.09], foot: [52, 14, 0] },
+      },
+    ),
+  },
+  'skater-jump': {
+    durationSeconds: 2,
+    view: { yaw: 12, pitch: 8 },
+    floor: 'mat',
+    posterTime: 0.13,
+    base: { arms: { fingerCurl: 0.6 } },
+    keyframes: alternateSides([
+      {
+        time: 0,
+        rootPosition: [0.36, 0.87, -0.05],
+        rootRotation: [20, 0, 0],
+        head: [-12, 0, 0],
+        leftArm: { reach: [28, -20, 0.95] },
+        rightArm: { reach: [48, 95, 0.85] },
+        leftLeg: { position: [0.55, 0, 0.115] },
+        rightLeg: { position: [0.2, 0.2, -0.3], foot: [50, -10, 0] },
+      },
+      {
+        time: 0.26,
+        rootPosition: [0.5, 0.7, -0.17],
+        rootRotation: [42, 0, 0],
+        spine: [0, 24, 0],
+        head: [-28, -14, 0],
+        leftArm: { reach: [66, -30, 0.97] },
+        rightArm: { reach: [70, 112, 0.88] },
+        leftLeg: { position: [0.55, 0, 0.115] },
+        rightLeg: { position: [0.9, 0.1, -0.6], foot: [66, -30, 0], kneeTurnOut: 16 },
+      },
+      {
+        time: 0.56,
+        rootPosition: [0.27, 0.92, -0.02],
+        rootRotation: [20, 0, 6],
+        head: [-12, 0, 0],
+        leftArm: { reach: [28, 0, 0.95] },
+        rightArm: { reach: [40, 80, 0.85] },
+        leftLeg: { position: [0.55, 0, 0.115], foot: [18, 7, 0] },
+        rightLeg: { position: [0.02, 0.22, -0.16], foot: [40, -7, 0] },
+      },
+      {
+        time: 0.78,
+        rootPosition: [-0.04, 1.05, 0],
+        rootRotation: [14, 0, 0],
+        head: [-8, 0, 0],
+        arms: { reach: [32, 40, 0.9] },
+        leftLeg: { position: [0.26, 0.22, -0.05], foot: [40, 7, 0] },
+        rightLeg: { position: [-0.42, 0.18, 0.12], foot: [18, -7, 0] },
+      },
+    ]),
+  },
+  'plank-jack': {
+    durationSeconds: 1.2,
+    view: { yaw: 128, pitch: 28 },
+    floor: 'mat',
+    posterTime: 0.5,
+    base: HIGH_PLANK,
+    keyframes: createRepetition(
+      { legs: { position: [0.075, 0, 0] } },
+      {
+        rootPosition: [0, 0.52, 0.82],
+        rootRotation: [82, 0, 0],
+        legs: { position: [0.27, 0.11, 0] },
+      },
+      { rootPosition: [0, 0.44, 0.83], legs: { position: [0.46, 0, 0.08] } },
+    ),
+  },
+  'box-jump': {
+    durationSeconds: 4,
+    view: { yaw: 74, pitch: 10 },
+    floor: 'mat',
+    equipment: [{ type: 'box', center: [0, 0.75], size: [0.6, 0.45, 0.45] }],
+    posterTime: 0.23,
+    base: { arms: { ...bendArm(-2, 20), fingerCurl: 0.4 }, legs: { position: [0.15, 0, 0.115] } },
+    keyframes: [
+      { time: 0 },
+      {
+        time: 0.14,
+        rootPosition: [0, 0.68, -0.2],
+        rootRotation: [48, 0, 0],
+        head: [-28, 0, 0],
+        arms: bendArm(-45, 15),
+      },
+      {
+        time: 0.21,
+        rootPosition: [0, 1, 0.13],
+        rootRotation: [14, 0, 0],
+        arms: bendArm(85, 55),
+        legs: { foot: [42, 7, 0] },
+      },
+      {
+        time: 0.25,
+        rootPosition: [0, 1.2, 0.27],
+        rootRotation: [20, 0, 0],
+        arms: bendArm(90, 60),
+        legs: { position: [0.15, 0.46, 0.32], foot: [35, 7, 0] },
+      },
+      {
+        time: 0.29,
+        rootPosition: [0, 1.23, 0.41],
+        rootRotation: [26, 0, 0],
+        head: [-10, 0, 0],
+        arms: bendArm(75, 60),
+        legs: { position: [0.15, 0.6, 0.69], foot: [8, 7, 0] },
+      },
+      {
+        ...BOX_TOP_STANCE,
+        time: 0.33,
+        rootPosition: [0, 1.13, 0.49],
+        rootRotation: [30, 0, 0],
+        head: [-16, 0, 0],
+        arms: bendArm(65, 60),
+      },
+      {
+        ...BOX_TOP_STANCE,
+        time: 0.39,
+        rootPosition: [0, 1.03, 0.49],
+        rootRotation: [36, 0, 0],
+        head: [-22, 0, 0],
+        arms: bendArm(65, 65),
+      },
+      { ...BOX_TOP_STANCE, time: 0.54, rootPosition: [0, 1.39, 0.675] },
+      {
+        ...BOX_TOP_STANCE,
+        time: 0.64,
+        rootPosition: [0, 1.3, 0.58],
+        rootRotation: [14, 0, 0],
+        arms: bendArm(10, 35),
+        rightLeg: { position: [-0.15, 0.52, 0.41], foot: [25, -7, 0] },
+      },
+      {
+        ...BOX_TOP_STANCE,
+        time: 0.76,
+        rootPosition: [0, 0.96, 0.28],
+        rootRotation: [22, 0, 0],
+        arms: bendArm(20, 45),
+        rightLeg: { position: [-0.15, 0, 0.115], foot: [32, -7, 0] },
+      },
+      {
+        time: 0.87,
+        rootPosition: [0, 0.935, 0.05],
+        rootRotation: [8, 0, 0],
+        leftLeg: { position: [0.15, 0.5, 0.42], foot: [18, 7, 0] },
+      },
+    ],
+  },
+};
