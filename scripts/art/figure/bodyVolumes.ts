@@ -58,6 +58,8 @@ const LIMBS = [
 
 /** Knuckle offsets towards the thumb, from the index finger to the little finger. */
 const KNUCKLE_OFFSETS = [0.027, 0.009, -0.009, -0.027];
+/** Lengths relative to the middle finger, in the same order. */
+const FINGER_LENGTH_OFFSETS = [-0.008, 0, -0.005, -0.018];
 const FINGER_RADIUS = 0.0098;
 /** Adjacent fingers overlap: a gap narrower than one mesh cell produces holes. */
 const FINGER_BLEND_RADIUS = 0.003;
@@ -68,14 +70,15 @@ const THUMB = [
   defineCapsule('thumb', THUMB_KNUCKLE, getHandPoint(0.102, 0.062, 0.008), [0.012, 0.009], 0.004),
 ];
 
-function createFinger(knuckleOffset: number): Volume[] {
+function createFinger(knuckleOffset: number, index: number): Volume[] {
+  const tipEnd = PHALANGES[2].end + FINGER_LENGTH_OFFSETS[index];
   const metacarpalStart = getHandPoint(0, knuckleOffset * 0.35);
   const knuckle = getHandPoint(PHALANGES[0].start, knuckleOffset);
   const phalanges = PHALANGES.map(({ bone, start, end }) =>
     defineCapsule(
       bone,
       getHandPoint(start, knuckleOffset),
-      getHandPoint(end, knuckleOffset),
+      getHandPoint(Math.min(end, tipEnd), knuckleOffset),
       [FINGER_RADIUS, FINGER_RADIUS],
       FINGER_BLEND_RADIUS,
     ),

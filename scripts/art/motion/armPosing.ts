@@ -26,6 +26,8 @@ import {
   getRotationBetween,
   rotateVector,
   X_AXIS,
+  Y_AXIS,
+  Z_AXIS,
 } from '../geometry/math';
 import { getReachOffset, type Limb, type LimbSolution, solveLimb } from './inverseKinematics';
 import type { ArmPose } from './motionFormat';
@@ -58,7 +60,7 @@ export interface ArmSolution {
 }
 
 export function solveArm(arm: ArmPose, chest: BoneTransform, barCenter: Vector3): ArmSolution {
-  const pole = rotateVector(createVector(arm.elbow), chest.rotation);
+  const pole = rotateVector(getElbowDirection(arm), chest.rotation);
   const girdleRotation = new Quaternion();
   const gripToWrist = new Vector3();
   for (let iteration = 1; ; iteration++) {
@@ -67,7 +69,7 @@ export function solveArm(arm: ArmPose, chest: BoneTransform, barCenter: Vector3)
     const target = getAnchorPoint(arm, chest, shoulder, barCenter);
     if (arm.anchor === 'bar') target.add(gripToWrist);
     const limb = solveLimb(ARM, shoulder, target, pole);
-    const handRotation = getHandRotation(arm, chest, limb.lowerDirection);
+    const handRotation = getHandRotation(arm, chest, limb);
     if (iteration === SOLVER_ITERATION_COUNT) {
       const bones = createArmBones(shoulderGirdle, limb, handRotation, arm.fingerCurl);
       return { bones, reachError: limb.reachError };
@@ -78,6 +80,20 @@ export function solveArm(arm: ArmPose, chest: BoneTransform, barCenter: Vector3)
       SOLVER_DAMPING,
     );
   }
+}
+
+/** The same arm, expressed with the 'world' anchor and explicit finger direction. */
+export function convertArmToWorld(arm: ArmPose, chest: BoneTransform, barCenter: Vector3): ArmPose {
+  if (arm.anchor === 'world' && arm.fingers) return arm;
+  const { hand } = solveArm(arm, chest, barCenter).bones;
+  return {
+    ...arm,
+    anchor: 'world',
+    elbow: getElbowDirection(arm).toArray(),
+    position: transformPoint(hand, JOINTS.wrist).toArray(),
+    palm: rotateVector(HAND_AXES.palm, hand.rotation).toArray(),
+    fingers: rotateVector(HAND_AXES.fingers, hand.rotation).toArray(),
+  };
 }
 
 /** World position of the wrist, or of the grip point for the 'bar' anchor. */
@@ -96,7 +112,25 @@ function getAnchorPoint(
       return createVector(arm.position);
     case 'bar':
       return addScaledVector(barCenter, X_AXIS, arm.gripOffset);
+    case 'joints':
+      return new Vector3(0, -JOINTS.elbow.distanceTo(JOINTS.wrist), 0)
+        .applyQuaternion(createAxisRotation(X_AXIS, -arm.elbowFlexion))
+        .addScaledVector(Y_AXIS, -JOINTS.shoulder.distanceTo(JOINTS.elbow))
+        .applyQuaternion(getShoulderRotation(arm).premultiply(chest.rotation))
+        .add(shoulder);
   }
+}
+
+function getShoulderRotation({ shoulder: [flexion, abduction, rotation] }: ArmPose): Quaternion {
+  return createAxisRotation(X_AXIS, -flexion)
+    .multiply(createAxisRotation(Z_AXIS, abduction))
+    .multiply(createAxisRotation(Y_AXIS, rotation));
+}
+
+/** In chest axes. */
+function getElbowDirection(arm: ArmPose): Vector3 {
+  if (arm.anchor !== 'joints') return createVector(arm.elbow);
+  return new Vector3(0, -1, -1).applyQuaternion(getShoulderRotation(arm));
 }
 
 function getGirdleRotation(
@@ -115,17 +149,18 @@ function getGirdleRotation(
   return createEulerRotation([0, -protraction, upwardRotation + arm.shrug]);
 }
 
-function getHandRotation(
-  arm: ArmPose,
-  chest: BoneTransform,
-  forearmDirection: Vector3,
-): Quaternion {
+function getHandRotation(arm: ArmPose, chest: BoneTransform, limb: LimbSolution): Quaternion {
+  if (arm.anchor === 'joints') {
+    return limb.lower.rotation
+      .clone()
+      .multiply(createAxisRotation(HAND_AXES.fingers, -arm.supination));
+  }
   const usesWorldAxes = arm.anchor === 'world' || arm.anchor === 'bar';
   const axes = usesWorldAxes ? new Quaternion() : chest.rotation;
   const palm = rotateVector(createVector(arm.palm), axes);
   const fingers = arm.fingers
     ? rotateVector(createVector(arm.fingers), axes)
-    : forearmDirection.clone();
+    : limb.lowerDirection.clone();
   if (arm.anchor === 'bar') {
     // With both axes perpendicular to the bar, the knuckle line is parallel to it.
     palm.x = 0;
@@ -151,7 +186,7 @@ function createArmBones(
     1 - FOREARM_TWIST,
   );
   const hand = createTransform(handRotation, JOINTS.wrist, limb.end);
-  const curlPhalanx = (parent: BoneTransform, index: number) => {
+  const curlPhalanx = (parent: BoneTransform, index: number): BoneTransform => {
     const { start, gripAngle } = PHALANGES[index];
     const rotation = createAxisRotation(HAND_AXES.thumb, -gripAngle * fingerCurl);
     return createChildTransform(parent, rotation, getHandPoint(start));

@@ -65,7 +65,12 @@ export function solveLimb(limb: Limb, root: Vector3, target: Vector3, pole: Vect
   );
   const end = addScaledVector(root, axis, distance);
 
-  const alignBone = (bindStart: Vector3, bindEnd: Vector3, start: Vector3, direction: Vector3) => {
+  const alignBone = (
+    bindStart: Vector3,
+    bindEnd: Vector3,
+    start: Vector3,
+    direction: Vector3,
+  ): BoneTransform => {
     const bindBasis = createBasis(getDirection(bindStart, bindEnd), limb.hinge);
     const rotation = getRotationBetween(bindBasis, createBasis(direction, hinge));
     return createTransform(rotation, bindStart, start);

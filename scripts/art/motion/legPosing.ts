@@ -1,5 +1,5 @@
 // Solves a left leg: IK, knee direction, foot and toes.
-import type { Vector3 } from 'three';
+import { Euler, MathUtils, type Quaternion, type Vector3 } from 'three';
 import {
   type BoneTransform,
   createChildTransform,
@@ -21,12 +21,14 @@ import {
   Y_AXIS,
 } from '../geometry/math';
 import { getReachOffset, type Limb, solveLimb } from './inverseKinematics';
-import type { LegPose } from './motionFormat';
+import type { LegPose, Rotation } from './motionFormat';
 
 const LEG: Limb = { root: JOINTS.hip, middle: JOINTS.knee, end: JOINTS.ankle, hinge: X_AXIS };
 const BIND_SHIN_UP = getDirection(JOINTS.ankle, JOINTS.knee);
 /** Below this height the toes bend to stay flat on the floor. */
 const TOE_CONTACT_HEIGHT = 0.1;
+/** Between these foot pitches the toes straighten again, as the instep turns to the floor. */
+const TOE_RELEASE_PITCHES = [130, 100] as const;
 
 export interface LegSolution {
   bones: Record<LegBone, BoneTransform>;
@@ -53,13 +55,37 @@ export function solveLeg(leg: LegPose, pelvis: BoneTransform): LegSolution {
     footRotation.premultiply(aimRotation(limb.lower.rotation, Y_AXIS, shinUp));
   }
   const foot = createTransform(footRotation, JOINTS.ankle, limb.end);
-  const toeContact = isPlanted ? computeSmoothstep(TOE_CONTACT_HEIGHT, 0, leg.position[1]) : 0;
+  const toeContact = isPlanted
+    ? computeSmoothstep(TOE_CONTACT_HEIGHT, 0, leg.position[1] - leg.surfaceHeight) *
+      computeSmoothstep(...TOE_RELEASE_PITCHES, leg.foot[0])
+    : 0;
   const toeRotation = createAxisRotation(X_AXIS, -Math.max(leg.foot[0], 0) * toeContact);
   const toes = createChildTransform(foot, toeRotation, JOINTS.ballOfFoot);
   return {
     bones: { thigh: limb.upper, shin: limb.lower, foot, toes },
     reachError: limb.reachError,
   };
+}
+
+/** The same leg, expressed with the 'world' anchor. */
+export function convertLegToWorld(leg: LegPose, pelvis: BoneTransform): LegPose {
+  if (leg.anchor === 'world') return leg;
+  const { foot } = solveLeg(leg, pelvis).bones;
+  const ball = transformPoint(foot, JOINTS.ballOfFoot);
+  return {
+    ...leg,
+    anchor: 'world',
+    position: [ball.x, ball.y - JOINTS.ballOfFoot.y, ball.z],
+    foot: getFootAngles(foot.rotation),
+  };
+}
+
+/** Of the two equivalent angle triples, returns the one with less yaw and roll. */
+function getFootAngles(rotation: Quaternion): Rotation {
+  const { x, y, z } = new Euler().setFromQuaternion(rotation, 'YXZ');
+  const [pitch, yaw, roll] = [x, y, z].map(MathUtils.radToDeg);
+  if (Math.abs(yaw) + Math.abs(roll) <= 180) return [pitch, yaw, roll];
+  return [Math.sign(pitch) * 180 - pitch, yaw - Math.sign(yaw) * 180, roll - Math.sign(roll) * 180];
 }
 
 /** The foot rotates about its ball, so raising the heel does not slide the contact point. */
