@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { SetRecord } from '../domain/history/workoutRecords';
 import type { Language } from '../domain/language';
 import { fromKilograms, type WeightUnit } from '../domain/units/weight';
+import type { CountMode } from '../domain/workout/parameters';
 import { formatClock, formatDecimal } from './formatNumber';
 
 export interface SetFormatContext {
@@ -10,15 +11,18 @@ export interface SetFormatContext {
   unit: WeightUnit;
 }
 
+export function formatCount(count: number, countMode: CountMode, t: TFunction): string {
+  return countMode === 'seconds'
+    ? t('common.seconds', { value: count })
+    : t('common.repCount', { count });
+}
+
 /** Shows "10 reps", "45 s", "10 each side" or "10 + 3". */
 function formatSetCount(set: SetRecord, t: TFunction): string {
-  const { repsDone, secondSideRepsDone } = set;
-  const isTimed = set.countMode === 'seconds';
-  const formatSide = (value: number): string =>
-    isTimed ? t('common.seconds', { value }) : String(value);
-  if (secondSideRepsDone === null) {
-    return isTimed ? formatSide(repsDone) : t('common.repCount', { count: repsDone });
-  }
+  const { countMode, repsDone, secondSideRepsDone } = set;
+  if (secondSideRepsDone === null) return formatCount(repsDone, countMode, t);
+  const formatSide = (count: number): string =>
+    countMode === 'seconds' ? formatCount(count, countMode, t) : String(count);
   return secondSideRepsDone === repsDone
     ? t('common.eachSide', { value: formatSide(repsDone) })
     : `${formatSide(repsDone)} + ${formatSide(secondSideRepsDone)}`;

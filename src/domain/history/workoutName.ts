@@ -8,6 +8,8 @@ export interface NamingContext {
   counterName: string;
 }
 
+export const MAX_WORKOUT_NAME_LENGTH = 80;
+
 type NamedSet = Pick<SetRecord, 'exerciseId' | 'exerciseName'>;
 
 const NAME_SEPARATORS: Localized = { en: ', ', id: ', ', zh: '、' };

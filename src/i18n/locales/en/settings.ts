@@ -9,11 +9,15 @@ export const settings = {
   language: 'Language',
   languageHint: 'For the screens, the voice and your commands.',
   unit: 'Weight unit',
-  countdown: 'Countdown',
-  countdownCaption: 'before each set',
-  reminder: 'Rest reminders',
-  reminderCaption: 'between reminders',
-  reminderOff: 'Off',
+  countdownSec: {
+    label: 'Countdown',
+    hint: 'Before each set',
+  },
+  reminderEverySec: {
+    label: 'Reminders',
+    hint: 'How often you hear the rest time left',
+  },
+  off: 'Off',
   phoneMicrophone: 'Use phone microphone',
   phoneMicrophoneHint:
     'Even with earbuds connected. Music keeps its full quality, but the phone must be close enough to hear you.',
@@ -33,7 +37,7 @@ export const settings = {
     nothingDeleted: 'None are deleted',
     done: 'Built-in exercises restored',
   },
-  version: 'Version',
+  version: '{{name}}, version {{version}}',
   privacy: {
     title: 'Privacy',
     storage: {

@@ -12,11 +12,15 @@ export const settings: Translation<typeof source> = {
   language: 'Bahasa',
   languageHint: 'Untuk tampilan, suara, dan perintahmu.',
   unit: 'Satuan berat',
-  countdown: 'Hitung mundur',
-  countdownCaption: 'sebelum tiap set',
-  reminder: 'Pengingat istirahat',
-  reminderCaption: 'jarak antarpengingat',
-  reminderOff: 'Mati',
+  countdownSec: {
+    label: 'Hitung mundur',
+    hint: 'Sebelum tiap set',
+  },
+  reminderEverySec: {
+    label: 'Pengingat',
+    hint: 'Seberapa sering sisa waktu istirahat diucapkan',
+  },
+  off: 'Mati',
   phoneMicrophone: 'Pakai mikrofon ponsel',
   phoneMicrophoneHint:
     'Walau earbud tersambung. Kualitas musik tetap penuh, tetapi ponsel harus cukup dekat untuk mendengarmu.',
@@ -35,7 +39,7 @@ export const settings: Translation<typeof source> = {
     nothingDeleted: 'Tidak ada yang dihapus',
     done: 'Gerakan bawaan dipulihkan',
   },
-  version: 'Versi',
+  version: '{{name}}, versi {{version}}',
   privacy: {
     title: 'Privasi',
     storage: {

@@ -12,11 +12,15 @@ export const settings: Translation<typeof source> = {
   language: '语言',
   languageHint: '用于界面、语音播报和语音指令。',
   unit: '重量单位',
-  countdown: '开始倒数',
-  countdownCaption: '每组开始前',
-  reminder: '休息提醒',
-  reminderCaption: '提醒间隔',
-  reminderOff: '关闭',
+  countdownSec: {
+    label: '开始倒数',
+    hint: '每组开始前',
+  },
+  reminderEverySec: {
+    label: '休息提醒',
+    hint: '每隔多久播报剩余休息时间',
+  },
+  off: '关闭',
   phoneMicrophone: '使用手机麦克风',
   phoneMicrophoneHint:
     '即使连接了耳机也用手机收音。音乐音质不受影响，但手机要放在能听到你说话的地方。',
@@ -35,7 +39,7 @@ export const settings: Translation<typeof source> = {
     nothingDeleted: '没有已删除的内置动作',
     done: '内置动作已恢复',
   },
-  version: '版本',
+  version: '{{name}} 版本 {{version}}',
   privacy: {
     title: '隐私',
     storage: {

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Switch } from 'react-native';
+import { clampToRange, type Range } from '../../src/domain/range';
+import { COUNTDOWN_LIMITS_SEC, REMINDER_LIMITS_SEC } from '../../src/domain/settings';
+import { useChangeSetting } from '../../src/hooks/settings/useChangeSetting';
+import { useSetting } from '../../src/hooks/useAppStores';
+import { formatClock } from '../../src/i18n/formatNumber';
+import { colors } from '../../src/theme';
+import { Stepper } from '../ui/Stepper';
+import { COMPACT_CONTROL_WIDTH, ControlRow } from './SettingsRow';
+import { SettingsSection } from './SettingsSection';
+
+const REMINDER_STEP_SEC = 15;
+
+export function TrainingSection(): ReactNode {
+  const { t } = useTranslation();
+  const changeSetting = useChangeSetting();
+  const usesPhoneMicrophone = useSetting('usesPhoneMicrophone');
+  return (
+    <SettingsSection title={t('settings.sections.training')}>
+      <DurationRow name="countdownSec" limits={COUNTDOWN_LIMITS_SEC} stepSec={1} />
+      <DurationRow
+        name="reminderEverySec"
+        limits={REMINDER_LIMITS_SEC}
+        stepSec={REMINDER_STEP_SEC}
+      />
+      <ControlRow
+        label={t('settings.phoneMicrophone')}
+        description={t('settings.phoneMicrophoneHint')}
+      >
+        <Switch
+          aria-label={t('settings.phoneMicrophone')}
+          value={usesPhoneMicrophone}
+          onValueChange={(isEnabled) => void changeSetting('usesPhoneMicrophone', isEnabled)}
+          trackColor={{ false: colors.handle, true: colors.primary }}
+          thumbColor={colors.text}
+        />
+      </ControlRow>
+    </SettingsSection>
+  );
+}
+
+interface DurationRowProps {
+  name: 'countdownSec' | 'reminderEverySec';
+  limits: Range;
+  stepSec: number;
+}
+
+function DurationRow({ name, limits, stepSec }: DurationRowProps): ReactNode {
+  const { t } = useTranslation();
+  const changeSetting = useChangeSetting();
+  const valueSec = useSetting(name);
+  const duration = valueSec < 60 ? t('common.seconds', { value: valueSec }) : formatClock(valueSec);
+  return (
+    <ControlRow
+      label={t(`settings.${name}.label`)}
+      description={t(`settings.${name}.hint`)}
+      controlWidth={COMPACT_CONTROL_WIDTH}
+    >
+      <Stepper
+        label={t(`settings.${name}.label`)}
+        valueText={valueSec === 0 ? t('settings.off') : duration}
+        canDecrease={valueSec > limits.min}
+        canIncrease={valueSec < limits.max}
+        onStep={(direction) =>
+          void changeSetting(name, clampToRange(valueSec + direction * stepSec, limits))
+        }
+        style={styles.stepper}
+      />
+    </ControlRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { paddingHorizontal: 0, paddingVertical: 0, borderWidth: 0 },
+});
