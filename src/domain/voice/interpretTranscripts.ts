@@ -58,7 +58,7 @@ function interpretTranscript(
 
   const { withoutSurplus, withoutOwnNumbers } = separated;
   const isEcho = (text: string): boolean =>
-    recentSentence !== null && isSentenceEcho(text, recentSentence, vocabulary.language);
+    recentSentence !== null && isSentenceEcho(text, recentSentence, vocabulary);
   if ([transcript, withoutSurplus, withoutOwnNumbers].some(isEcho)) return 'sentenceEcho';
 
   return {

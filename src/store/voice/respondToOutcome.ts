@@ -33,8 +33,7 @@ export function respondToOutcome(
         return null;
       }
       showProblemToast(dependencies, outcome.problem);
-      // The phone may be in a pocket, where a toast goes unseen.
-      void speechQueue.speakSentence(i18n.t('voice.spoken.unavailable'), 'reminder');
+      speakNotice(dependencies, i18n.t('voice.spoken.unavailable'));
       return null;
     case 'routeChange':
       showToast({ message: i18n.t(`voice.notices.${outcome.route}`), tone: 'info' });
@@ -42,10 +41,16 @@ export function respondToOutcome(
     case 'idleTimeout': {
       const message = i18n.t('voice.spoken.idleTimeout');
       showToast({ message, tone: 'info' });
-      void speechQueue.speakSentence(message, 'reminder');
+      speakNotice(dependencies, message);
       return null;
     }
   }
+}
+
+/** The phone may be in a pocket, where a toast goes unseen. */
+function speakNotice({ speechQueue, workoutStore }: VoiceDependencies, text: string): void {
+  if (workoutStore.getState().workout.isCallActive) return;
+  void speechQueue.speakSentence(text, 'reminder');
 }
 
 export function showProblemToast(
