@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { z } from 'zod';
 import { BUNDLED_CATEGORIES, BUNDLED_EXERCISES } from '../../src/domain/exercises/bundledCatalog';
 import { MAX_NAME_LENGTH, MAX_STEP_LENGTH } from '../../src/domain/exercises/catalogLimits';

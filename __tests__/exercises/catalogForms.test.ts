@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { BUNDLED_CATEGORIES, BUNDLED_EXERCISES } from '../../src/domain/exercises/bundledCatalog';
 import {
   createCategorySchema,

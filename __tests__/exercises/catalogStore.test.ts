@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { buildCatalog } from '../../src/domain/exercises/buildCatalog';
 import { BUNDLED_EXERCISES } from '../../src/domain/exercises/bundledCatalog';
 import { createExerciseRecord } from '../../src/domain/exercises/catalogRecords';

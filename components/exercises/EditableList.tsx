@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { NativeViewGestureHandlerProps } from 'react-native-gesture-handler';
 import type { Category } from '../../src/domain/exercises/exercise';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { usePlatform } from '../../src/hooks/usePlatform';
@@ -9,6 +10,9 @@ import { useSave } from '../../src/hooks/useSave';
 import { spacing } from '../../src/theme';
 import { Text } from '../ui/Text';
 import { EditableRow } from './EditableRow';
+
+/** The list's default spring relies on rest thresholds that Reanimated 4 no longer reads. */
+const DROP_ANIMATION = { mass: 0.2, stiffness: 200, damping: 12, energyThreshold: 1e-4 };
 
 interface EditableListProps<Item> {
   items: Item[];
@@ -32,7 +36,15 @@ export function EditableList<Item extends Pick<Category, 'id' | 'names'>>({
   const save = useSave();
   // Holds a dropped row in place while its order is written.
   const [pendingItems, setPendingItems] = useState<Item[] | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
   const visibleItems = pendingItems ?? items;
+
+  // The list disables scrolling during a drag, but not the gesture handler of its scroll view. If
+  // that handler activates first, the drag gesture fails and the row stays lifted. The list
+  // forwards these props to the handler.
+  const scrollHandlerProps: Pick<NativeViewGestureHandlerProps, 'enabled'> = {
+    enabled: !isDragging,
+  };
 
   async function moveItem(fromIndex: number, toIndex: number): Promise<void> {
     if (toIndex === fromIndex || toIndex < 0 || toIndex >= visibleItems.length) return;
@@ -61,8 +73,16 @@ export function EditableList<Item extends Pick<Category, 'id' | 'names'>>({
       <DraggableFlatList
         data={visibleItems}
         keyExtractor={(item) => item.id}
-        onDragBegin={() => haptics.playTap('button')}
-        onDragEnd={({ from, to }) => void moveItem(from, to)}
+        {...scrollHandlerProps}
+        animationConfig={DROP_ANIMATION}
+        onDragBegin={() => {
+          setIsDragging(true);
+          haptics.playTap('button');
+        }}
+        onDragEnd={({ from, to }) => {
+          setIsDragging(false);
+          void moveItem(from, to);
+        }}
         containerStyle={styles.container}
         style={styles.container}
         contentContainerStyle={styles.content}
