@@ -170,11 +170,7 @@ export function pourSauce(colors: readonly string[], area: Area): Drawing {
 export function spreadJuice([centerColor, edgeColor]: readonly string[], area: Area): Drawing {
   return (random) => {
     const pool = createBlobPath(random, area, 0.06, 19);
-    return (
-      shadePath(pool, centerColor, `${edgeColor}90`) +
-      strokePath(pool, edgeColor, 1.6, 0.3) +
-      drawSpecks(random, 60, area, 1, [`${centerColor}80`])
-    );
+    return shadePath(pool, centerColor, `${edgeColor}d0`) + strokePath(pool, edgeColor, 2.4, 0.3);
   };
 }
 

@@ -6,6 +6,7 @@ import {
   fillPath,
   repeatDrawing,
   repeatRadially,
+  samplePoint,
   shadePath,
   strokePath,
   transformContent,
@@ -21,6 +22,8 @@ import {
   createStrip,
   type Ingredient,
 } from './ingredient';
+
+const WALNUT_PATH = 'M-17 0C-17 -18 11 -19 19 0C11 19 -17 18 -17 0Z';
 
 function createCitrusSlice(rindColor: string, fleshColor: string): Ingredient {
   const segment = fillPath('M1.6 0L9.4 -3.2Q10.6 0 9.4 3.2Z', fleshColor);
@@ -61,7 +64,10 @@ export const GARNISHES = {
   chiliRing: createRing(2.8, 1.8, ['#dc2a1a', '#ef4123']),
   onionRing: createRing(9, 1.9, ['#a8467f', '#d79ac0']),
   oliveRing: createRing(3.2, 2.8, ['#2e2429']),
-  friedShallot: createFlake('grain', 3.8, 1.7, ['#d68e34', '#9c4e16']),
+  friedShallot: createShape('rice', (random) => createBlobPath(random, [0, 0, 3, 2], 0.6, 11), [
+    '#c9802c',
+    '#96480f',
+  ]),
   cheeseShred: createStrip(12, 2, ['#fbd968', '#fde9a2']),
   seaweed: createFlake('rice', 12, 6, ['#3c4a2ccc', '#2c3322']),
   basil: createLeaf(19, 12, ['#3c9a35', '#4fae3c'], '#a5d97a'),
@@ -100,21 +106,34 @@ export const GARNISHES = {
     strokePath('M-7 0H8M-6 -2Q0 -4 7 -1M-6 2Q0 4 7 1', '#7d3d16', 0.45, 0.6),
   ),
   cashew: { finish: 'soft', draw: () => strokePath('M-6 3Q0 -7 6.5 2', '#f3d9a2', 6.5) },
-  walnut: {
-    finish: 'glazed',
-    draw: (random) =>
-      fillEllipse([0, 0, 11, 8], '#8f5220') +
-      repeatDrawing(10, (index) => {
-        const column = (index % 5) - 2;
-        const y = (index < 5 ? -1 : 1) * (6 - Math.abs(column) * 0.7);
-        return shadePath(
-          createBlobPath(random, [column * 4.8, y, 3.6, 5.6 - Math.abs(column) * 0.6], 0.25),
-          '#ecbc74',
-          '#b87632',
-        );
-      }) +
-      strokePath('M-11 0H11', '#e2ad62', 1.8),
-  },
+  walnut: createShape(
+    'soft',
+    WALNUT_PATH,
+    ['#dfae6c', '#b47c40'],
+    (random) =>
+      repeatDrawing(26, () =>
+        strokePath(
+          `M${samplePoint(random, [0, 0, 16, 13])}q2 ${random.getNumber(-3, 3)} 5 0`,
+          '#8f5826',
+          0.7,
+          0.7,
+        ),
+      ) +
+      strokePath('M-17 0Q0 -3 19 0', '#87501f', 3) +
+      strokePath('M-17 0Q0 -3 19 0', '#e6bc80', 1.6),
+  ),
+  walnutHalf: createShape('slice', WALNUT_PATH, ['#5f3214', '#5f3214'], () => {
+    const lobe =
+      'M-12 -1C-15 -7 -9 -11 -6 -8C-5 -13 2 -12 2 -8C5 -11 10 -9 9 -5C14 -5 14 -1 10 -1Z';
+    const kernel =
+      shadePath(lobe, '#f8dca0', '#d9a050') +
+      strokePath('M-6 -8q1 3 -2 4M2 -8q-2 2 0 4M9 -5l-3 1', '#a8682a', 0.8);
+    return (
+      strokePath(WALNUT_PATH, '#c8935a', 4.4) +
+      `${kernel}<g transform="scale(1 -1)">${kernel}</g>` +
+      fillEllipse([-1, 0, 4, 2], '#ecc47e')
+    );
+  }),
   granola: createFlake('crust', 5.6, 4.6, ['#e6b564', '#b8782e', '#f8e4b4']),
   butter: createBlock('polished', 18, 16, ['#fdeb9c', '#f8d968']),
   parmesan: createBlock('slice', 13, 6, ['#fbf0c4', '#f3df9e']),
@@ -123,6 +142,6 @@ export const GARNISHES = {
   gingerDip: createDip('#d9cf6a', '#b5ae42', ['#4b9a34', '#f6eaa8']),
   ramekin: createOval('polished', 21, 21, ['#d9d2c4', '#fdfaf3']),
   hummusSwirl: createSwirl('#f0dba8'),
-  yogurtSwirl: createSwirl('#ffffff'),
+  creamSwirl: createSwirl('#ffffff'),
   peanutButterDip: createDip('#d5964a', '#b5742e', ['#c4843a', '#e6b56e']),
 } satisfies Record<string, Ingredient>;

@@ -10,6 +10,7 @@ import {
   fillEllipse,
   fillPath,
   repeatDrawing,
+  samplePoint,
   shadePath,
   strokePath,
 } from '../svg';
@@ -72,21 +73,17 @@ function createFish(
 export const PROTEINS = {
   eggHalf: createEggHalf('#ffffff', '#f6f1e6'),
   teaEggHalf: createEggHalf('#f6e6c8', '#b9803f'),
-  teaEgg: createShape('dome', EGG_PATH, ['#e2b87c', '#bd8444'], (random) =>
-    repeatDrawing(7 * 6, (index) => {
-      const row = Math.floor(index / 7);
-      const shard = createBlobPath(
-        random,
-        [(index % 7) * 6.6 - 21 + (row % 2) * 3.3, row * 5.8 - 14, 4.6],
-        0.3,
-        5,
-      );
-      return (
-        fillPath(shard, random.pickItem(['#e2b87c', '#d6a666', '#ecc890'])) +
-        strokePath(shard, '#74401a', 0.55)
-      );
-    }),
-  ),
+  teaEgg: createShape('dome', EGG_PATH, ['#ecc890', '#c48c4c'], (random) => {
+    const vertices = Array.from({ length: 8 * 7 }, (_, index) =>
+      samplePoint(random, [(index % 8) * 6 - 21, Math.floor(index / 8) * 6 - 18, 3.4]),
+    );
+    const cracks = repeatDrawing(8 * 6, (index) =>
+      index % 8 === 7
+        ? ''
+        : `M${vertices[index + 1]}L${vertices[index]}L${vertices[index + random.pickItem([8, 8, 9])]}`,
+    );
+    return strokePath(cracks, '#96581f', 1.4, 0.25) + strokePath(cracks, '#7d4418', 0.35, 0.85);
+  }),
   baladoEgg: createShape(
     'roast',
     EGG_PATH,

@@ -8,6 +8,7 @@ import {
   drawSpecks,
   fillEllipse,
   fillPath,
+  getPolarPoint,
   repeatDrawing,
   repeatRadially,
   shadePath,
@@ -186,22 +187,28 @@ export const STARCHES = {
           strokePath('M4 -1.6Q14 -1 22 10', '#ffffff', 1.2),
       ) + fillEllipse([0, 0, 3], '#b98a56'),
   ),
-  dumpling: createShape(
-    'soft',
-    'M6 -27Q-17 -16 -16 0Q-17 16 6 27Q20 16 20 0Q20 -16 6 -27Z',
-    ['#f0dcbc', '#fdf6e6'],
-    () =>
-      drawPatch([-3, 0, 10, 15], '#b9bd8a', 0.4) +
-      strokePath('M5 -25Q15 0 5 25', '#d2ba92', 1.1) +
+  dumpling: {
+    finish: 'soft',
+    draw: () =>
+      repeatDrawing(9, (index) => {
+        const [x, y] = getPolarPoint(23, index * 19 - 76);
+        return shadePath(createEllipsePath([x - 8, y, 5.8]), '#fffaee', '#e9d6b4');
+      }) +
+      shadePath(
+        'M-4 -26Q-17 -12 -15 0Q-17 12 -4 26Q14 18 14 0Q14 -18 -4 -26Z',
+        '#ecdcb4',
+        '#fdf6e6',
+      ) +
       strokePath(
         repeatDrawing(
           6,
-          (index) => `M${7 - Math.abs(index - 2.5) * 1.6} ${index * 7 - 19}q6 0 13 5`,
+          (index) => `M${getPolarPoint(8, index * 26 - 65)}L${getPolarPoint(17, index * 26 - 65)}`,
         ),
-        '#c9ae82',
-        1.1,
+        '#d2ba92',
+        1,
+        0.7,
       ),
-  ),
+  },
   wonton: {
     finish: 'soft',
     draw: (random) =>

@@ -135,7 +135,7 @@ export const CHINESE_RECIPES: Record<string, Recipe> = {
   ],
   'yangzhou-fried-rice': [
     drawPlate('blue'),
-    heapGrains(['#dcb864', '#fbe9ac', '#f8dc86', '#fdf4d0'], [0, 0, 74]),
+    heapGrains(['#dcb864', '#fbe9ac', '#f8dc86', '#fdf4d0'], [0, 0, 68]),
     scatterPieces('scrambledEgg', 20, [0, 0, 60], 0.5),
     scatterPieces('carrotDice', 20, [0, 0, 62]),
     scatterPieces('hamDice', 18, [0, 0, 60]),
@@ -147,7 +147,8 @@ export const CHINESE_RECIPES: Record<string, Recipe> = {
     drawPlate('white'),
     spreadJuice(BROWN_SAUCE, [0, 0, 66]),
     encirclePieces('bokChoy', 11, 54, 0.95),
-    scatterPieces('porkBelly', 13, [0, 0, 40], 1.12),
+    encirclePieces('porkBelly', 7, 35, 1.05),
+    placePiece('porkBelly', [0, 0], 30, 1.15),
     sprinkleSpecks(SESAME, 30, [0, 0, 32], 1),
     scatterPieces('scallion', 9, [0, 0, 28]),
   ],
@@ -183,8 +184,10 @@ export const CHINESE_RECIPES: Record<string, Recipe> = {
   ],
   'walnuts-jujubes': [
     drawPlate('celadon'),
-    scatterPieces('jujube', 9, [34, 8, 26, 50], 1.3),
-    scatterPieces('walnut', 8, [-34, -6, 28, 50], 1.35),
+    scatterPieces('jujube', 9, [40, 4, 24, 48], 1.3),
+    alignPieces('walnut', 2, [-50, -22], [-20, -50], 30, 1.15),
+    alignPieces('walnutHalf', 2, [-48, 22], [-18, 52], -50, 1.2),
+    placePiece('walnutHalf', [-12, -4], -80, 1.2),
   ],
   tangyuan: [
     drawBowl('red'),
