@@ -46,7 +46,7 @@ export function handleSessionError(draft: RecognitionDraft, code: RecognizerErro
   // Errors of a session that is already closing are consequences of the abort.
   if (code === 'aborted' || !isSessionRunning(draft.state)) return;
   if (code === 'no-speech' || code === 'speech-timeout') {
-    finishSilentSession(draft);
+    finishSession(draft);
   } else if (code === 'not-allowed') {
     stopForProblem(draft, 'denied');
   } else if (code === 'service-not-allowed') {
@@ -64,7 +64,7 @@ export function handleSessionError(draft: RecognitionDraft, code: RecognizerErro
 
 export function handleSessionEnd(draft: RecognitionDraft): void {
   if (draft.state.sessionStatus === 'closed') return;
-  if (isSessionRunning(draft.state)) finishSilentSession(draft);
+  if (isSessionRunning(draft.state)) finishSession(draft);
   setSessionStatus(draft, 'closed');
 }
 
@@ -78,14 +78,16 @@ export function handleSessionTimeout(draft: RecognitionDraft): void {
   abortSession(draft);
 }
 
-/** The session ended without an error of its own, and possibly without its final result. */
-function finishSilentSession(draft: RecognitionDraft): void {
-  const { state, nowMs } = draft;
-  const isOpen = state.sessionStatus === 'open';
-  if (state.utterance) commitUtterance(draft);
-  else if (isOpen && nowMs - state.sessionStatusSinceMs >= MIN_SILENT_SESSION_MS)
+/** The session ended without a fault, and possibly without its final result. */
+function finishSession(draft: RecognitionDraft): void {
+  const { sessionStatus, sessionStatusSinceMs, hasSessionResult } = draft.state;
+  const openDurationMs = sessionStatus === 'open' ? draft.nowMs - sessionStatusSinceMs : 0;
+  if (hasSessionResult || openDurationMs >= MIN_SILENT_SESSION_MS) {
     clearFailures(draft);
-  else scheduleRetry(draft, 'unavailable');
+    commitUtterance(draft);
+  } else {
+    scheduleRetry(draft, 'unavailable');
+  }
 }
 
 function selectNextLanguageTag(draft: RecognitionDraft): void {

@@ -34,6 +34,7 @@ export function setSessionStatus(
 ): void {
   draft.state.sessionStatus = sessionStatus;
   draft.state.sessionStatusSinceMs = draft.nowMs;
+  draft.state.hasSessionResult = false;
   clearTranscript(draft);
 }
 

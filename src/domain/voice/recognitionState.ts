@@ -28,6 +28,7 @@ export interface RecognitionState {
 
   sessionStatus: SessionStatus;
   sessionStatusSinceMs: number;
+  hasSessionResult: boolean;
   /** The tags still to try for the language; the first is in use. */
   languageTags: string[];
   /** Sessions that failed in a row. */
@@ -92,6 +93,7 @@ export const INITIAL_RECOGNITION_STATE: RecognitionState = {
   idleSinceMs: 0,
   sessionStatus: 'closed',
   sessionStatusSinceMs: 0,
+  hasSessionResult: false,
   languageTags: [],
   failureCount: 0,
   retryAtMs: null,

@@ -78,7 +78,10 @@ function applyEvent(
     case 'result':
       // Any other status means that the result is a late one from an aborted session.
       if (state.sessionStatus !== 'open') return;
-      clearFailures(draft);
+      if (event.transcripts.length > 0) {
+        state.hasSessionResult = true;
+        clearFailures(draft);
+      }
       return handleResult(draft, event, getVocabulary());
     case 'error':
       return handleSessionError(draft, event.code);
