@@ -32,10 +32,10 @@ export function ShapePickerScreen({
       footer={<Button label={t('common.save')} disabled={!form.canSubmit} onPress={saveShape} />}
     >
       <SegmentedControl
-        label={t('body.sex')}
+        label={t('settings.sex')}
         options={SEXES}
         value={form.sex}
-        getOptionLabel={(sex) => t(`body.sexes.${sex}`)}
+        getOptionLabel={(sex) => t(`settings.sexes.${sex}`)}
         onChange={form.changeSex}
       />
       <Text color="textMuted">{t('body.shapes.instruction')}</Text>

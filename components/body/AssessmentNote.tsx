@@ -32,7 +32,10 @@ export function AssessmentNote({ summary, onAddInput }: AssessmentNoteProps): Re
   const { assessment, bmi } = summary;
 
   if (assessment.status === 'verdict') {
-    const values = { ...assessment.healthyBand, bmi: bmi === null ? '' : formatMetric('bmi', bmi) };
+    const { min, max } = assessment.healthyBand;
+    // Word joiners keep the range on one line.
+    const range = `${min}\u2060–\u2060${max}`;
+    const values = { min, range, bmi: bmi === null ? '' : formatMetric('bmi', bmi) };
     return <Text>{t(`body.reasons.${assessment.reason}`, values)}</Text>;
   }
   if (assessment.status === 'minor') return <Text color="textMuted">{t('body.minor')}</Text>;

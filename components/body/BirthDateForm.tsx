@@ -27,7 +27,7 @@ export function BirthDateForm({ onDirtyChange, onSaved }: EntryFormProps<never>)
   return (
     <>
       <PastDateField
-        label={t('body.birthDate')}
+        label={t('settings.birthDate')}
         value={birthDate}
         initialDate={addDays(today, -INITIAL_AGE_DAYS)}
         errorCode={errorCode}

@@ -25,6 +25,7 @@ export function FigureRow({ summary }: { summary: BodySummary }): ReactNode {
       {figures.map((figure) => {
         const { metric, value } = figure;
         const name = t(`body.metrics.${metric}`);
+        const isOutdated = metric !== 'bmi' && summary.assessment.status === 'outdatedShape';
         const valueText = value === null ? null : formatMetric(metric, value);
         return (
           <Touchable
@@ -33,7 +34,7 @@ export function FigureRow({ summary }: { summary: BodySummary }): ReactNode {
             onPress={() => setExplainedFigure(figure)}
             style={styles.figure}
           >
-            <Numeral size={28} color={valueText ? 'text' : 'textMuted'}>
+            <Numeral size={28} color={valueText && !isOutdated ? 'text' : 'textMuted'}>
               {valueText ?? '–'}
             </Numeral>
             <View style={styles.nameRow}>

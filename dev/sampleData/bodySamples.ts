@@ -59,6 +59,6 @@ function getWeightKg(daysAgo: number): number {
   const start = WEIGHT_TREND[nextIndex - 1];
   const end = WEIGHT_TREND[nextIndex];
   const fraction = (start.daysAgo - daysAgo) / (start.daysAgo - end.daysAgo);
-  const noiseKg = 0.25 * Math.sin(daysAgo * 1.7) + 0.2 * Math.sin(daysAgo * 0.37);
+  const noiseKg = 0.25 * Math.sin(daysAgo ** 2) + 0.25 * Math.sin(daysAgo * 0.11);
   return roundTo(start.kg + (end.kg - start.kg) * fraction + noiseKg, 1);
 }

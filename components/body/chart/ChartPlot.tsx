@@ -74,7 +74,8 @@ export function ChartPlot({ chart }: { chart: Chart }): ReactNode {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // role="slider" would not give the view the adjustable trait on iOS.
+          accessibilityRole="adjustable"
           aria-label={t('body.chart.description', {
             metric: t(`body.metrics.${metric}`),
             count: points.length,

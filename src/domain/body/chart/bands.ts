@@ -37,7 +37,9 @@ const FFMI_LIMITS: Record<Sex, number[]> = {
 
 /** Returns the bands from lowest to highest. They are adult ranges, so a minor gets none. */
 export function listBands(metric: BodyMetric, summary: BodySummary, unit: WeightUnit): Band[] {
-  const { height, shape, ageYears } = summary;
+  const { height, ageYears, assessment } = summary;
+  // With an outdated shape, the FFMI bands would call gained fat muscle.
+  const shape = assessment.status === 'outdatedShape' ? undefined : summary.shape;
   if (isMinor(ageYears)) return [];
 
   switch (metric) {

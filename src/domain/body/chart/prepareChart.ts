@@ -41,8 +41,8 @@ export interface WeightChange {
 /** Each count includes today. */
 const PERIOD_DAY_COUNTS = { oneMonth: 30, threeMonths: 90, oneYear: 365 };
 
-/** About one point per 2 pt of plot width. */
-const MAXIMUM_LINE_POINT_COUNT = 160;
+/** A lowest and a highest value for about each point of plot width. */
+const MAXIMUM_LINE_POINT_COUNT = 600;
 
 /** Keeps day-to-day noise from filling the whole plot. The weight span is in kilograms. */
 const MINIMUM_VALUE_SPANS: Record<BodyMetric, number> = { weight: 4, bodyFat: 10, ffmi: 2, bmi: 2 };

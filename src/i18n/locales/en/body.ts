@@ -3,8 +3,6 @@ export const body = {
   date: 'Date',
   units: { cm: 'cm', ft: 'ft', in: 'in' },
   feetAndInches: '{{feet}} ft {{inches}} in',
-  sex: 'Sex',
-  sexes: { m: 'Male', f: 'Female' },
   kinds: { weight: 'Weight', height: 'Height', shape: 'Body shape' },
   add: { weight: 'Add weight', height: 'Add height', shape: 'Pick shape' },
   edit: { weight: 'Edit weight', height: 'Edit height', shape: 'Edit shape' },
@@ -29,11 +27,11 @@ export const body = {
   reasons: {
     lowBmi: 'Your BMI of {{bmi}} is under 18.5, which is light for your height.',
     lowFatAndMuscle: 'Your body fat is under {{min}}% and your muscle index is low too.',
-    fatWithinBand: 'Your body fat is within the recommended {{min}}–{{max}}%.',
-    fatBelowBand: 'You’re leaner than the usual {{min}}–{{max}}% body fat, with enough muscle.',
+    fatWithinBand: 'Your body fat is within the recommended {{range}}%.',
+    fatBelowBand: 'You’re leaner than the usual {{range}}% body fat, with enough muscle.',
     highFfmi: 'Your muscle index is 22 or more, and your body fat isn’t high.',
-    fatAboveBand: 'Your body fat is a little over the recommended {{min}}–{{max}}%.',
-    fatFarAboveBand: 'Your body fat is well over the recommended {{min}}–{{max}}%.',
+    fatAboveBand: 'Your body fat is a little over the recommended {{range}}%.',
+    fatFarAboveBand: 'Your body fat is well over the recommended {{range}}%.',
   },
   step: 'Step {{number}} of 3',
   prompts: {
@@ -65,7 +63,6 @@ export const body = {
   },
   minor:
     'These ranges are for adults, so there’s no result under 18. A doctor can tell you how you’re growing.',
-  birthDate: 'Birth date',
   metrics: { weight: 'Weight', bodyFat: 'Body fat', ffmi: 'FFMI', bmi: 'BMI' },
   metricTitles: {
     bodyFat: 'Body fat',
@@ -73,7 +70,8 @@ export const body = {
     bmi: 'Body mass index (BMI)',
   },
   explanations: {
-    weight: 'A day’s ups and downs are mostly water. Watch the trend over weeks.',
+    weight:
+      'Daily ups and downs are mostly water, so watch the trend. The ranges follow BMI, which counts muscle as weight too.',
     bodyFat: 'The share of your weight that is fat, estimated from the shape you picked.',
     ffmi: 'How much muscle you carry for your height: your weight without the fat. Higher is more muscular.',
     bmi: 'Your weight for your height. It can’t tell muscle from fat, so it runs high for muscular people.',

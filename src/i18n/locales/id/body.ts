@@ -6,8 +6,6 @@ export const body: Translation<typeof source> = {
   date: 'Tanggal',
   units: { cm: 'cm', ft: 'kaki', in: 'inci' },
   feetAndInches: '{{feet}} kaki {{inches}} inci',
-  sex: 'Jenis kelamin',
-  sexes: { m: 'Pria', f: 'Wanita' },
   kinds: { weight: 'Berat', height: 'Tinggi', shape: 'Bentuk tubuh' },
   add: { weight: 'Catat berat', height: 'Catat tinggi', shape: 'Pilih bentuk' },
   edit: { weight: 'Ubah berat', height: 'Ubah tinggi', shape: 'Ubah bentuk tubuh' },
@@ -32,11 +30,11 @@ export const body: Translation<typeof source> = {
   reasons: {
     lowBmi: 'IMT-mu {{bmi}}, di bawah 18,5, jadi terlalu ringan untuk tinggi badanmu.',
     lowFatAndMuscle: 'Lemak tubuhmu di bawah {{min}}% dan indeks ototmu juga rendah.',
-    fatWithinBand: 'Lemak tubuhmu ada dalam rentang anjuran {{min}}–{{max}}%.',
-    fatBelowBand: 'Lemak tubuhmu di bawah rentang umum {{min}}–{{max}}%, tetapi ototmu cukup.',
+    fatWithinBand: 'Lemak tubuhmu ada dalam rentang anjuran {{range}}%.',
+    fatBelowBand: 'Lemak tubuhmu di bawah rentang umum {{range}}%, tetapi ototmu cukup.',
     highFfmi: 'Indeks ototmu 22 atau lebih, dan lemak tubuhmu tidak tinggi.',
-    fatAboveBand: 'Lemak tubuhmu sedikit di atas rentang anjuran {{min}}–{{max}}%.',
-    fatFarAboveBand: 'Lemak tubuhmu jauh di atas rentang anjuran {{min}}–{{max}}%.',
+    fatAboveBand: 'Lemak tubuhmu sedikit di atas rentang anjuran {{range}}%.',
+    fatFarAboveBand: 'Lemak tubuhmu jauh di atas rentang anjuran {{range}}%.',
   },
   step: 'Langkah {{number}} dari 3',
   prompts: {
@@ -69,7 +67,6 @@ export const body: Translation<typeof source> = {
   },
   minor:
     'Rentang ini untuk orang dewasa, jadi tidak ada hasil untuk usia di bawah 18. Tanyakan pertumbuhanmu kepada dokter.',
-  birthDate: 'Tanggal lahir',
   metrics: { weight: 'Berat', bodyFat: 'Lemak', ffmi: 'FFMI', bmi: 'IMT' },
   metricTitles: {
     bodyFat: 'Lemak tubuh',
@@ -77,7 +74,8 @@ export const body: Translation<typeof source> = {
     bmi: 'Indeks massa tubuh (IMT)',
   },
   explanations: {
-    weight: 'Naik turun harian umumnya hanya air. Perhatikan trennya dari minggu ke minggu.',
+    weight:
+      'Naik turun harian umumnya hanya air, jadi perhatikan trennya. Rentangnya mengikuti IMT, yang ikut menghitung berat otot.',
     bodyFat: 'Persentase lemak dari berat badanmu, diperkirakan dari bentuk tubuh yang kamu pilih.',
     ffmi: 'Berat tanpa lemak dibandingkan dengan tinggi badanmu. Makin tinggi angkanya, makin berotot.',
     bmi: 'Berat dibandingkan dengan tinggi badanmu. Otot dan lemak tidak dibedakan, jadi angkanya tinggi pada orang berotot.',
@@ -109,7 +107,7 @@ export const body: Translation<typeof source> = {
   },
   links: {
     FoodGuide: { title: 'Panduan makan', hint: 'Menu seminggu' },
-    TrainingWeek: { title: 'Jadwal latihan', hint: 'Di gym atau rumah' },
+    TrainingWeek: { title: 'Latihan mingguan', hint: 'Di gym atau rumah' },
   },
   entries: {
     titles: { weight: 'Riwayat berat', height: 'Riwayat tinggi', shape: 'Riwayat bentuk' },

@@ -1,0 +1,102 @@
+import { BODY_METRICS } from '../../src/domain/body/chart/series';
+import { BodyPage } from '../support/BodyPage';
+import { test } from '../support/fixtures';
+
+test('first visit and every prompt', async ({ app, page }) => {
+  const { t } = app;
+  const body = new BodyPage(app);
+  await page.evaluate(() => (devControls.fakes.databaseFaults.failsReads = true));
+  await app.openTab('Body');
+  await app.captureScreen('body-error');
+  await page.evaluate(() => (devControls.fakes.databaseFaults.failsReads = false));
+  await app.getButton(t('common.retry')).click();
+  await app.captureScreen('body-welcome');
+  await body.openEntries('weight');
+  await app.captureScreen('body-entries-empty');
+  await body.goBack();
+
+  await app.getButton(t('body.add.weight')).click();
+  await body.getField(t('body.kinds.weight')).fill('935');
+  await body.pressSave();
+  await app.captureScreen('body-weight-invalid');
+  await body.getField(t('body.kinds.weight')).fill('84');
+  await body.saveSheet();
+  await app.getText(t('body.step', { number: 2 })).scrollIntoViewIfNeeded();
+  await app.captureScreen('body-missing-height');
+  await body.addHeight('180');
+  await body.getOption(t('body.metrics.ffmi')).click();
+  await app.captureScreen('body-missing-shape');
+
+  await app.getButton(t('body.prompts.missingShape.action')).click();
+  await body.getOption(t('settings.sexes.f')).click();
+  await app.captureScreen('body-shapes-female');
+  await body.getOption(t('settings.sexes.m')).click();
+  await body.selectShape(22);
+  await app.captureScreen('body-shapes-male');
+  await body.pressSave();
+  await app.captureScreen('body-missing-birth-date');
+
+  await app.getButton(t('body.prompts.missingBirthDate.action')).click();
+  await app.captureScreen('body-birth-date');
+  await body.chooseDate('1995-06-01', t('settings.birthDate'));
+  await body.saveSheet();
+  await app.captureScreen('body-one-point');
+  await body.addWeight('92');
+  await app.captureScreen('body-outdated-shape');
+});
+
+test('two years of entries', async ({ app, page }) => {
+  const { t } = app;
+  const body = new BodyPage(app);
+  await app.loadSampleData(0);
+  await app.openTab('Body');
+  await app.captureScreen('body-verdict');
+  await app.getButton(/^FFMI:/).click();
+  await app.captureScreen('body-explanation');
+  await app.getButton(t('common.close')).click();
+
+  await body.getOption(t('body.chart.periods.oneMonth')).click();
+  await body.getPlot().click();
+  await app.captureScreen('body-chart-touched');
+  await body.getOption(t('body.chart.periods.all')).click();
+  for (const metric of BODY_METRICS) {
+    await body.getOption(t(`body.metrics.${metric}`)).click();
+    await app.captureScreen(`body-chart-${metric}`);
+  }
+  await app.getText(t('body.disclaimer')).scrollIntoViewIfNeeded();
+  await app.captureScreen('body-links');
+
+  for (const kind of ['weight', 'shape'] as const) {
+    await body.openEntries(kind);
+    await app.captureScreen(`body-entries-${kind}`);
+    await body.goBack();
+  }
+  await app.getButton(t('body.add.weight')).click();
+  await body.getOption(t('common.units.lb')).click();
+  await body.getField(t('body.kinds.weight')).fill('176');
+  await app.captureScreen('body-weight-form');
+  await body.saveSheet();
+  await body.openEntries('height');
+  await page.getByRole('button', { name: /2026/ }).first().click();
+  await body.getField(t('body.form.feet')).fill('9');
+  await body.pressSave();
+  await app.captureScreen('body-height-feet');
+});
+
+test('ten years of daily weights', async ({ app }) => {
+  const { t } = app;
+  const body = new BodyPage(app);
+  const weightsKg = Array.from({ length: 3653 }, (_, day) =>
+    Number((88 - day / 400 + 5 * Math.sin(day / 260) + 0.5 * Math.sin(day * 1.7)).toFixed(1)),
+  );
+  await body.insertDailyWeights('2026-12-01', weightsKg);
+  await app.openTab('Body');
+  await body.addHeight('178');
+  await app.getButton(t('body.prompts.missingShape.action')).click();
+  await body.selectShape(10);
+  await body.pressSave();
+  await body.getOption(t('body.chart.periods.all')).click();
+  await app.captureScreen('body-chart-ten-years');
+  await body.getOption(t('body.chart.periods.oneMonth')).click();
+  await app.captureScreen('body-chart-empty');
+});
