@@ -1,22 +1,11 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import type { AppOptions } from './e2e/support/fixtures';
+import { findChromium } from './scripts/findChromium';
 import { LANGUAGES } from './src/domain/language';
 
 const BASE_URL = 'http://localhost:8081';
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
-
-/** Returns CHROMIUM_PATH, or the first Chromium on PATH, or undefined for Playwright's own. */
-function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = BROWSER_NAMES.flatMap((name) =>
-    directories.map((directory) => path.join(directory, name)),
-  );
-  return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-}
 
 const screenProjects = LANGUAGES.flatMap((language) =>
   [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT].map((viewport) => ({
