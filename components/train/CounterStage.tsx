@@ -13,7 +13,7 @@ import { spacing } from '../../src/theme';
 import { CORNER_BUTTON_SIZE, CornerButton } from './CornerButton';
 import { Counter } from './Counter';
 
-const MIN_RING_SIZE = 168;
+const MIN_RING_SIZE = 156;
 const REST_EXTENSION_SEC = 30;
 
 /** The counter, sized to the free space, with the controls that apply only at times around it. */
@@ -93,7 +93,7 @@ export function CounterStage({
   );
 }
 
-/** Returns the diameter of the largest centred ring that clears the corner buttons. */
+/** Returns the diameter of the largest centred ring that leaves a gap to the corner buttons. */
 function fitRingSize({ nativeEvent: { layout } }: LayoutChangeEvent): number | null {
   // A hidden tab is laid out with no size.
   if (layout.width === 0) return null;
@@ -101,9 +101,7 @@ function fitRingSize({ nativeEvent: { layout } }: LayoutChangeEvent): number | n
     layout.width / 2 - CORNER_BUTTON_SIZE.width,
     layout.height / 2 - CORNER_BUTTON_SIZE.height,
   );
-  return Math.floor(
-    Math.min(layout.height, layout.width - 2 * spacing.lg, 2 * cornerDistance - spacing.xs),
-  );
+  return Math.floor(Math.min(layout.height, layout.width - 2 * spacing.lg, 1.92 * cornerDistance));
 }
 
 const styles = StyleSheet.create({

@@ -6,12 +6,12 @@ import { listQueueExercises } from '../../src/domain/workout/exerciseQueue';
 import { useSendCommand } from '../../src/hooks/train/useSendCommand';
 import { useCatalog, useWorkoutStore } from '../../src/hooks/useAppStores';
 import { useLanguage } from '../../src/hooks/useLanguage';
-import { colors, radius, spacing } from '../../src/theme';
+import { colors, spacing } from '../../src/theme';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 
 /** How much of the previous chip stays in view when the strip scrolls to the loaded exercise. */
-const SCROLL_MARGIN = 56;
+const SCROLL_MARGIN = 44;
 
 export function ExerciseStrip({
   onShowExercise,
@@ -47,7 +47,6 @@ export function ExerciseStrip({
         color="textMuted"
         label={t('train.commands.loadCounter')}
         onPress={() => sendCommand({ type: 'loadCounter' })}
-        style={styles.closeButton}
       />
       <ScrollView
         ref={scrollRef}
@@ -55,6 +54,7 @@ export function ExerciseStrip({
         role="radiogroup"
         aria-label={t('common.tabs.Exercises')}
         showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
         {listQueueExercises(queue, catalog).map(({ id, names }) => {
@@ -89,10 +89,9 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  closeButton: { borderColor: colors.border, borderWidth: 1, borderRadius: radius.pill },
-  chips: { gap: spacing.sm, paddingRight: spacing.lg },
+  scroller: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  chips: { gap: spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.lg },
 });

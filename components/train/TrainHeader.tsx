@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useElapsedSec } from '../../src/hooks/train/useElapsedSec';
 import { useSendCommand } from '../../src/hooks/train/useSendCommand';
 import {
@@ -21,6 +21,9 @@ import { Touchable } from '../ui/Touchable';
 /** A longer name is set smaller, so that it fits two lines. */
 const SHORT_TITLE_LENGTH = 11;
 
+/** Below this width, the caption of "New session" gives way to the exercise's name. */
+const NARROW_WINDOW_WIDTH = 375;
+
 export function TrainHeader({
   onShowExercise,
 }: {
@@ -28,6 +31,7 @@ export function TrainHeader({
 }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const catalog = useCatalog();
   const { workoutStore } = useAppStores();
   const sendCommand = useSendCommand();
@@ -39,6 +43,7 @@ export function TrainHeader({
   const categoryName = catalog.categories.find(({ id }) => id === loadedExercise?.categoryId)
     ?.names[language];
   const title = loadedExercise?.names[language] ?? t('common.counter');
+  const longTitleVariant = isNarrow ? 'smallLabel' : 'label';
 
   function endWorkout(type: 'startNewSession' | 'finishWorkout'): void {
     const { text } = sendCommand({ type });
@@ -60,7 +65,7 @@ export function TrainHeader({
       <View style={styles.titles}>
         <Text
           role="heading"
-          variant={title.length > SHORT_TITLE_LENGTH ? 'label' : 'heading'}
+          variant={title.length > SHORT_TITLE_LENGTH ? longTitleVariant : 'heading'}
           numberOfLines={3}
           maxFontSizeMultiplier={1.3}
         >
@@ -80,19 +85,22 @@ export function TrainHeader({
         </Text>
       </View>
       <Touchable
+        aria-label={t('train.commands.startNewSession')}
         disabled={startedAt === undefined}
         onPress={() => endWorkout('startNewSession')}
         style={styles.newSession}
       >
-        <Icon name="add-circle-outline" color="textMuted" />
-        <Text
-          variant="smallLabel"
-          color="textMuted"
-          maxFontSizeMultiplier={1.15}
-          style={styles.newSessionLabel}
-        >
-          {t('train.commands.startNewSession')}
-        </Text>
+        <Icon name="add-circle-outline" size={22} color="textMuted" />
+        {!(isNarrow && exercise) && (
+          <Text
+            variant="smallLabel"
+            color="textMuted"
+            maxFontSizeMultiplier={1.15}
+            style={styles.newSessionLabel}
+          >
+            {t('train.commands.startNewSession')}
+          </Text>
+        )}
       </Touchable>
       <Button
         variant="tonal"
@@ -113,7 +121,7 @@ function ElapsedTime({ startedAt, prefix }: { startedAt: number; prefix?: string
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -9,6 +9,9 @@ import { Touchable } from './Touchable';
 
 const REPEAT_INTERVAL_MS = 90;
 
+/** Below this width the buttons lose their fill and inset, which leaves room for the value. */
+const COMPACT_WIDTH = 156;
+
 interface StepperProps {
   label: string;
   valueText: string;
@@ -30,9 +33,10 @@ export function Stepper({
   style,
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
+  const [isCompact, setIsCompact] = useState(false);
   const value = (
     <>
-      <Numeral size={24} numberOfLines={1} adjustsFontSizeToFit>
+      <Numeral size={isCompact ? 20 : 24} numberOfLines={1} adjustsFontSizeToFit>
         {valueText}
       </Numeral>
       <Text
@@ -40,18 +44,22 @@ export function Stepper({
         color="textMuted"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.label}
+        style={isCompact ? styles.compactLabel : styles.label}
       >
         {label}
       </Text>
     </>
   );
   return (
-    <View style={[styles.stepper, style]}>
+    <View
+      style={[styles.stepper, isCompact && styles.compactStepper, style]}
+      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.width < COMPACT_WIDTH)}
+    >
       <StepButton
         icon="remove"
         label={t('common.decrease', { name: label })}
         isEnabled={canDecrease}
+        isFilled={!isCompact}
         onStep={() => onStep(-1)}
       />
       {onPressValue ? (
@@ -69,6 +77,7 @@ export function Stepper({
         icon="add"
         label={t('common.increase', { name: label })}
         isEnabled={canIncrease}
+        isFilled={!isCompact}
         onStep={() => onStep(1)}
       />
     </View>
@@ -79,11 +88,12 @@ interface StepButtonProps {
   icon: 'add' | 'remove';
   label: string;
   isEnabled: boolean;
+  isFilled: boolean;
   onStep: () => void;
 }
 
 /** Steps once on a press, and repeatedly during a long press. */
-function StepButton({ icon, label, isEnabled, onStep }: StepButtonProps): ReactNode {
+function StepButton({ icon, label, isEnabled, isFilled, onStep }: StepButtonProps): ReactNode {
   const [isRepeating, setIsRepeating] = useState(false);
   const repeatStep = useEffectEvent(onStep);
 
@@ -104,7 +114,7 @@ function StepButton({ icon, label, isEnabled, onStep }: StepButtonProps): ReactN
       onPress={onStep}
       onLongPress={() => setIsRepeating(true)}
       onPressOut={() => setIsRepeating(false)}
-      style={styles.stepButton}
+      style={isFilled && styles.filledButton}
     />
   );
 }
@@ -120,7 +130,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  stepButton: { backgroundColor: colors.raised },
+  compactStepper: { paddingHorizontal: 0, paddingVertical: 2 },
+  filledButton: { backgroundColor: colors.raised },
   value: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   label: { fontSize: 12, lineHeight: 15 },
+  compactLabel: { fontSize: 11, lineHeight: 14 },
 });

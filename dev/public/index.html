@@ -25,6 +25,10 @@
       textarea:focus {
         outline: none;
       }
+      /* Focusing a field in a sheet that is still sliding in would scroll the sheet's container. */
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

@@ -9,6 +9,9 @@ import type { TabParamList } from '../../src/routes';
 /** Long enough for a sheet or a screen transition to end. */
 const ANIMATION_SETTLE_MS = 500;
 
+/** `pauseAt` rejects a time that has passed by the moment it arrives. */
+const PAUSE_LEAD_MS = 1500;
+
 /** The running app, as a test drives it. */
 export class AppPage {
   readonly t: TFunction;
@@ -59,6 +62,12 @@ export class AppPage {
   /** Fires every timer on the way. Time also passes at its normal rate between calls. */
   async advanceTime(durationMs: number): Promise<void> {
     await this.page.clock.runFor(durationMs);
+  }
+
+  /** Stops the natural flow of time, so that cue times do not depend on the machine's load. */
+  async pauseClock(): Promise<void> {
+    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + PAUSE_LEAD_MS);
   }
 
   /** Advances in small steps until the ring shows `phase`. */
