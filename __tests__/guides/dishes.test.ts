@@ -83,16 +83,20 @@ describe('portions', () => {
   });
 
   test.each([
-    ['loseFat', 'en', ['½ plate of fried rice', '½ palm of chicken', '1 egg']],
-    ['gainWeight', 'en', ['1½ plates of fried rice', '1 palm of chicken', '2 eggs']],
-    ['gainWeight', 'id', ['1½ piring nasi goreng', '1 telapak tangan ayam', '2 butir telur']],
-    ['loseFat', 'zh', ['半盘炒饭', '半掌心鸡肉', '1 个鸡蛋']],
-    ['gainWeight', 'zh', ['1.5 盘炒饭', '1 掌心鸡肉', '2 个鸡蛋']],
+    ['loseFat', 'en', ['½\u00a0plate of fried rice', '½\u00a0palm of chicken', '1\u00a0egg']],
+    ['gainWeight', 'en', ['1½\u00a0plates of fried rice', '1\u00a0palm of chicken', '2\u00a0eggs']],
+    [
+      'gainWeight',
+      'id',
+      ['1½\u00a0piring nasi goreng', '1\u00a0telapak tangan ayam', '2\u00a0butir telur'],
+    ],
+    ['loseFat', 'zh', ['半盘炒饭', '半掌心鸡肉', '1\u00a0个鸡蛋']],
+    ['gainWeight', 'zh', ['1.5\u00a0盘炒饭', '1\u00a0掌心鸡肉', '2\u00a0个鸡蛋']],
   ] as const)('formats halves and plurals for %s in %s', (goal, language, expected) => {
     expect(formatPortion(getDish('nasi-goreng'), goal, language)).toEqual(expected);
   });
 
   test('omits a serving whose amount is zero', () => {
-    expect(formatPortion(getDish('jagung-rebus'), 'loseFat', 'en')).toEqual(['1 corn cob']);
+    expect(formatPortion(getDish('jagung-rebus'), 'loseFat', 'en')).toEqual(['1\u00a0corn cob']);
   });
 });

@@ -22,6 +22,8 @@ export function PlanDayCard({ day, plan, onLayout }: PlanDayCardProps): ReactNod
   const { fontScale } = useWindowDimensions();
   const dayLabel = useDayLabel(day);
   const focus = t(`guides.week.focuses.${plan.focus}`);
+  // A no-break space keeps the number and its unit together when the heading wraps.
+  const duration = t('common.minutes', { value: plan.minutes }).replace(' ', '\u00a0');
   const exerciseIds = plan.exercises.map(({ id }) => id);
   const hasExercises = exerciseIds.length > 0;
 
@@ -33,7 +35,7 @@ export function PlanDayCard({ day, plan, onLayout }: PlanDayCardProps): ReactNod
             {dayLabel}
           </Text>
           <Text role="heading" variant="subheading">
-            {hasExercises ? `${focus} · ${t('common.minutes', { value: plan.minutes })}` : focus}
+            {hasExercises ? `${focus} · ${duration}` : focus}
           </Text>
         </View>
         {hasExercises && (

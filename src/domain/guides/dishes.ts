@@ -40,9 +40,10 @@ export function formatPortion(dish: Dish, goal: Goal, language: Language): strin
     .map(({ servingId, amounts }) => formatServing(SERVINGS[servingId], amounts[goal], language));
 }
 
+/** A no-break space keeps the amount on the same line as its measure. */
 function formatServing(serving: Serving, amount: number, language: Language): string {
   const name = language === 'en' && amount > 1 ? serving.englishPlural : serving.names[language];
-  if (language === 'zh') return amount === 0.5 ? `半${name}` : `${amount} ${name}`;
+  if (language === 'zh') return amount === 0.5 ? `半${name}` : `${amount}\u00a0${name}`;
   const wholePart = amount >= 1 ? Math.floor(amount) : '';
-  return `${wholePart}${Number.isInteger(amount) ? '' : '½'} ${name}`;
+  return `${wholePart}${Number.isInteger(amount) ? '' : '½'}\u00a0${name}`;
 }

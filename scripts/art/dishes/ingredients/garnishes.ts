@@ -13,7 +13,6 @@ import {
 } from '../svg';
 import {
   createBlock,
-  createChunk,
   createFlake,
   createLeaf,
   createOval,

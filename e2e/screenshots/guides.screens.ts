@@ -1,0 +1,49 @@
+import { test } from '../support/fixtures';
+import { GalleryPage } from '../support/GalleryPage';
+import { GuidesPage } from '../support/GuidesPage';
+import { BUNDLED_CATEGORIES_BY_ID } from '../../src/domain/exercises/bundledCatalog';
+
+test('guides with a suggested goal', async ({ app }) => {
+  const { t, page } = app;
+  const guides = new GuidesPage(app);
+  await app.loadSampleData(1);
+  await guides.openGuide('FoodGuide');
+  await guides.captureScreen('food-guide');
+  await guides.getDay(0).getByRole('button').nth(1).click();
+  await guides.captureScreen('food-dish');
+  await app.getButton(t('common.close')).click();
+  await app.getText(t('guides.food.disclaimer')).scrollIntoViewIfNeeded();
+  await guides.captureScreen('food-guide-end');
+  await guides.goBack();
+
+  await guides.openGuide('TrainingWeek');
+  await guides.captureScreen('week-rest-day');
+  await guides.goBack();
+  await page.clock.fastForward('24:00:00');
+  await guides.openGuide('TrainingWeek');
+  await guides.captureScreen('week-gym');
+  await guides.getOption(t('guides.goals.loseFat')).click();
+  await guides.getOption(t('guides.week.places.home')).click();
+  await guides.captureScreen('week-home');
+  await guides.getDay(3).scrollIntoViewIfNeeded();
+  await guides.captureScreen('week-recovery-day');
+});
+
+test('guides without a body result, after a deletion', async ({ app }) => {
+  const { t, language } = app;
+  const guides = new GuidesPage(app);
+  const gallery = new GalleryPage(app);
+  await guides.openGuide('FoodGuide');
+  await guides.getOption(t('guides.goals.gainWeight')).click();
+  await guides.getOption(t('guides.food.cuisines.indonesian')).click();
+  await guides.captureScreen('food-guide-no-result');
+  await guides.goBack();
+
+  await app.openTab('Exercises');
+  await gallery.pressButton('edit');
+  await gallery.deleteRow(BUNDLED_CATEGORIES_BY_ID.get('stretching')!.names[language]);
+  await gallery.deleteRow(BUNDLED_CATEGORIES_BY_ID.get('cardio')!.names[language]);
+  await guides.openGuide('TrainingWeek');
+  await app.getText(t('guides.week.disclaimer')).scrollIntoViewIfNeeded();
+  await guides.captureScreen('week-deleted-exercises');
+});
