@@ -164,7 +164,7 @@ export const BACK_MOTIONS: MotionTable = {
       legs: { position: [0.1, 0.15, 1.013], foot: [-65, 0, 0], kneeTurnOut: 0 },
     },
     keyframes: createRepetition(
-      { rootRotation: [-75.2, 0, 0] },
+      { rootRotation: [-74.2, 0, 0] },
       { rootRotation: [-54.5, 0, 0], arms: { protraction: -12 } },
     ),
   },
