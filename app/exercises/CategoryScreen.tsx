@@ -10,9 +10,9 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useCategoryExercises } from '../../src/hooks/exercises/useCategoryExercises';
-import { useStartExercise } from '../../src/hooks/exercises/useStartExercise';
 import { useCatalog } from '../../src/hooks/useAppStores';
 import { useLanguage } from '../../src/hooks/useLanguage';
+import { useStartExercises } from '../../src/hooks/useStartExercises';
 import type { RootStackParamList } from '../../src/routes';
 
 export function CategoryScreen({
@@ -24,7 +24,7 @@ export function CategoryScreen({
   const language = useLanguage();
   const category = useCatalog().categories.find(({ id }) => id === categoryId);
   const exercises = useCategoryExercises(categoryId);
-  const startExercise = useStartExercise();
+  const { startCategory } = useStartExercises();
   const [isEditing, setIsEditing] = useState(false);
   if (!category) return <DeletedItemScreen />;
 
@@ -59,7 +59,7 @@ export function CategoryScreen({
           <Button
             icon="play"
             label={t('exercises.category.startAll')}
-            onPress={() => startExercise(exercises[0])}
+            onPress={() => startCategory(categoryId)}
           />
         )
       }

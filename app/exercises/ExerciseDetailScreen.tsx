@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { DeletedItemScreen } from '../../components/exercises/DeletedItemScreen';
 import { EditToggle } from '../../components/exercises/EditToggle';
 import { ExerciseDetails } from '../../components/exercises/ExerciseDetails';
+import { ExerciseProgress } from '../../components/history/ExerciseProgress';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
-import { useStartExercise } from '../../src/hooks/exercises/useStartExercise';
 import { useCatalog } from '../../src/hooks/useAppStores';
 import { useLanguage } from '../../src/hooks/useLanguage';
+import { useStartExercises } from '../../src/hooks/useStartExercises';
 import type { RootStackParamList } from '../../src/routes';
 
 export function ExerciseDetailScreen({
@@ -19,7 +20,7 @@ export function ExerciseDetailScreen({
   const { t } = useTranslation();
   const language = useLanguage();
   const exercise = useCatalog().exercisesById.get(exerciseId);
-  const startExercise = useStartExercise();
+  const { startExercise } = useStartExercises();
   if (!exercise) return <DeletedItemScreen />;
 
   return (
@@ -29,10 +30,11 @@ export function ExerciseDetailScreen({
         <EditToggle onPress={() => navigation.navigate('ExerciseForm', { exerciseId })} />
       }
       footer={
-        <Button icon="play" label={t('common.start')} onPress={() => startExercise(exercise)} />
+        <Button icon="play" label={t('common.start')} onPress={() => startExercise(exerciseId)} />
       }
     >
       <ExerciseDetails exercise={exercise} />
+      <ExerciseProgress exercise={exercise} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../components/exercises/form/ChipGroup';
+import { ChipGroup } from '../../components/ui/ChipGroup';
 import { DishDetails } from '../../components/guides/DishDetails';
 import { GoalPicker } from '../../components/guides/GoalPicker';
 import { MenuDayCard } from '../../components/guides/MenuDayCard';

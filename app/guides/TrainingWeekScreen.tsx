@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { ChipGroup } from '../../components/exercises/form/ChipGroup';
+import { ChipGroup } from '../../components/ui/ChipGroup';
 import { GoalPicker } from '../../components/guides/GoalPicker';
 import { Note } from '../../components/guides/Note';
 import { PlanDayCard } from '../../components/guides/PlanDayCard';

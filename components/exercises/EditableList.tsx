@@ -71,6 +71,7 @@ export function EditableList<Item extends Pick<Category, 'id' | 'names'>>({
         {t('exercises.editing.hint')}
       </Text>
       <DraggableFlatList
+        testID="editable-list"
         data={visibleItems}
         keyExtractor={(item) => item.id}
         {...scrollHandlerProps}

@@ -57,14 +57,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     backgroundColor: colors.card,
   },
-  // The border of the bar shows the focus.
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 48,
     fontSize: 16,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -6,7 +6,7 @@ import type { ExerciseFormControl } from '../../../src/hooks/exercises/useExerci
 import { useCatalog } from '../../../src/hooks/useAppStores';
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import { Field } from '../../ui/Field';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup } from '../../ui/ChipGroup';
 
 export function CategoryField({ control }: { control: ExerciseFormControl }): ReactNode {
   const { t } = useTranslation();

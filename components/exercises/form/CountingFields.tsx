@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COUNT_MODES, type ParameterName } from '../../../src/domain/workout/parameters';
 import type { ExerciseFormControl } from '../../../src/hooks/exercises/useExerciseForm';
-import { MIN_TOUCH_SIZE, spacing } from '../../../src/theme';
+import { LARGE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../../src/theme';
 import { Field } from '../../ui/Field';
 import { FormTextField } from '../../ui/FormTextField';
 import { Icon } from '../../ui/Icon';
@@ -17,6 +17,8 @@ export function CountingFields({ control }: { control: ExerciseFormControl }): R
   const { t } = useTranslation();
   const countMode = useController({ control, name: 'countMode' }).field;
   const isUnilateral = useController({ control, name: 'isUnilateral' }).field;
+  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const isTimed = countMode.value === 'seconds';
   const secondsUnit = t('exercises.form.secondsUnit');
 
@@ -29,7 +31,7 @@ export function CountingFields({ control }: { control: ExerciseFormControl }): R
         suffix={suffix}
         inputMode={name === 'speedSec' ? 'decimal' : 'numeric'}
         selectTextOnFocus
-        containerStyle={styles.parameter}
+        containerStyle={!isStacked && styles.parameter}
       />
     );
   }
@@ -45,7 +47,7 @@ export function CountingFields({ control }: { control: ExerciseFormControl }): R
           onChange={countMode.onChange}
         />
       </Field>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         {isTimed
           ? renderParameter('reps', t('exercises.detail.time'), secondsUnit)
           : renderParameter('reps', t('exercises.detail.reps'))}
@@ -56,7 +58,7 @@ export function CountingFields({ control }: { control: ExerciseFormControl }): R
             t('exercises.form.secondsPerRepUnit'),
           )}
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         {renderParameter('restSec', t('common.parameters.restSec'), secondsUnit)}
         {renderParameter('sets', t('common.parameters.sets'))}
       </View>
@@ -84,6 +86,7 @@ export function CountingFields({ control }: { control: ExerciseFormControl }): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  stackedRow: { flexDirection: 'column' },
   parameter: { flex: 1 },
   checkbox: {
     minHeight: MIN_TOUCH_SIZE,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EQUIPMENT_TYPES } from '../../../src/domain/exercises/exercise';
 import type { ExerciseFormControl } from '../../../src/hooks/exercises/useExerciseForm';
 import { Field } from '../../ui/Field';
-import { ChipGroup, toggleOption } from './ChipGroup';
+import { ChipGroup, toggleOption } from '../../ui/ChipGroup';
 
 export function EquipmentField({ control }: { control: ExerciseFormControl }): ReactNode {
   const { t } = useTranslation();

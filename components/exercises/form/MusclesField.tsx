@@ -9,7 +9,7 @@ import { Field } from '../../ui/Field';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import type { TargetMuscles } from '../MuscleFigure';
 import { MUSCLE_ROLES, MuscleMap } from '../MuscleMap';
-import { ChipGroup, toggleOption } from './ChipGroup';
+import { ChipGroup, toggleOption } from '../../ui/ChipGroup';
 
 export function MusclesField({ control }: { control: ExerciseFormControl }): ReactNode {
   const { t } = useTranslation();

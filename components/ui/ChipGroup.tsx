@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type ColorName } from '../../../src/theme';
-import { Chip } from '../../ui/Chip';
+import { spacing, type ColorName } from '../../src/theme';
+import { Chip } from './Chip';
 
 interface ChipGroupProps<Option> {
   /** The accessible name of the group. */
