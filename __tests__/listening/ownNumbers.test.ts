@@ -57,6 +57,8 @@ describe('transcripts that contain the app’s numbers', () => {
     ['en', 9, 'count 69', 'uncertainValue'],
     ['en', 9, 'count twenty nine', 'uncertainValue'],
     ['en', 9, 'count 9', 'uncertainValue'],
+    ['en', 9, 'count to 9', 'uncertainValue'],
+    ['zh', 12, '次数是12', 'uncertainValue'],
     ['en', 9, 'rest 1:39', 'uncertainValue'],
     ['en', 9, '3 sets of 9', 'uncertainValue'],
     ['en', 8, '812 reps', 'uncertainValue'],
@@ -156,6 +158,14 @@ describe('during a set', () => {
     await app.sayText('stop 5', false);
     await app.clock.advanceTime(300);
     expect(app.getWorkout().phase).toBe('idle');
+  });
+
+  it('does not say "Didn’t catch that" for a rep number that is misheard as a word', async () => {
+    const app = await createAppWithMicrophoneOn();
+    await app.countToRep(7);
+    await app.sayText('5 6 heaven', false);
+    await app.clock.advanceTime(1500);
+    expect(app.getSpokenTexts().at(-1)).toBe('7');
   });
 
   it('keeps a pending command when the transcript resets to a rep number', async () => {

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Localized } from '../../src/domain/language';
 import { useAppStores } from '../../src/hooks/useAppStores';
+import { useLanguage } from '../../src/hooks/useLanguage';
 import { useVoiceStore } from '../../src/hooks/useVoiceStore';
 import type { VoiceFeedback } from '../../src/store/voice/respondToOutcome';
 import { MIN_TOUCH_SIZE, spacing, typography, type ColorName } from '../../src/theme';
@@ -13,6 +15,8 @@ import { LevelBars } from './LevelBars';
 
 const RESERVED_LINE_COUNT = 2;
 const ICON_SIZE = 17;
+/** The characters that fit one line on the narrowest phone. */
+const SHORTEST_LINE_LENGTHS: Localized<number> = { en: 26, id: 26, zh: 13 };
 
 interface VoiceCaptionProps {
   onOpenHelp: () => void;
@@ -107,11 +111,14 @@ function FeedbackLine({ feedback }: { feedback: VoiceFeedback }): ReactNode {
   const { t } = useTranslation();
   const { heardText, text, isAccepted } = feedback;
   const resultFont = useFontStyle(600);
+  // A long refusal takes both lines, since no other part of the screen shows its reason.
+  const maxLineLength = SHORTEST_LINE_LENGTHS[useLanguage()];
+  const isLongRefusal = !isAccepted && text.length > maxLineLength;
   return (
     <>
       <LevelBars isMoving={false} />
       <View style={styles.feedback}>
-        {heardText !== '' && (
+        {heardText !== '' && !isLongRefusal && (
           <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.text}>
             {t('voice.caption.heard', { text: heardText })}
           </Text>
@@ -122,7 +129,11 @@ function FeedbackLine({ feedback }: { feedback: VoiceFeedback }): ReactNode {
             size={16}
             color={isAccepted ? 'success' : 'caution'}
           />
-          <Text variant="caption" numberOfLines={1} style={[styles.text, resultFont]}>
+          <Text
+            variant="caption"
+            numberOfLines={isLongRefusal ? RESERVED_LINE_COUNT : 1}
+            style={[styles.text, resultFont]}
+          >
             {text}
           </Text>
         </View>

@@ -21,7 +21,12 @@ it('starts a continuous session that keeps music and speech audible', async () =
       iosCategory: {
         category: 'playAndRecord',
         mode: 'default',
-        categoryOptions: ['allowBluetooth', 'defaultToSpeaker', 'mixWithOthers'],
+        categoryOptions: [
+          'allowBluetooth',
+          'allowBluetoothA2DP',
+          'defaultToSpeaker',
+          'mixWithOthers',
+        ],
       },
     },
   ]);

@@ -19,6 +19,8 @@ export interface HeardSpeech {
   /** Changes only when the user says more, and not for the app's numbers or for punctuation. */
   stableText: string;
   hasKeyword: boolean;
+  /** One word at the time of a rep number, which the recogniser may have misheard. */
+  canBeOwnNumber: boolean;
   interpretation: Interpretation;
 }
 
@@ -61,12 +63,16 @@ function interpretTranscript(
     recentSentence !== null && isSentenceEcho(text, recentSentence, vocabulary);
   if ([transcript, withoutSurplus, withoutOwnNumbers].some(isEcho)) return 'sentenceEcho';
 
+  const words = splitWords(withoutOwnNumbers).map((word) => word.text);
+  const hasKeyword = containsCommandKeyword(withoutSurplus, vocabulary);
+  const overlapsNumber = context.spokenNumbers.some(
+    ({ startMs }) => startMs >= context.utteranceStartMs,
+  );
   return {
     ...selectInterpretation(separated, vocabulary, isMicrophoneNearSpeaker),
-    stableText: splitWords(withoutOwnNumbers)
-      .map((word) => word.text)
-      .join(' '),
-    hasKeyword: containsCommandKeyword(withoutSurplus, vocabulary),
+    stableText: words.join(' '),
+    hasKeyword,
+    canBeOwnNumber: isMicrophoneNearSpeaker && overlapsNumber && words.length === 1 && !hasKeyword,
   };
 }
 

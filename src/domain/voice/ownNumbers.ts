@@ -29,6 +29,7 @@ export interface SeparatedTranscript {
 interface Span extends NumberSpan {
   /** As transcribed: "130" for "1:30". */
   digits: string;
+  isHomophone: boolean;
 }
 
 /** Words that recognisers write for a number spoken alone, as in "3 to 1". */
@@ -48,64 +49,73 @@ export function separateOwnNumbers(
   const earlierCount = spokenNumbers.filter(({ startMs }) => startMs < utteranceStartMs).length;
   const spans = findSpans(transcript, language, spokenValues);
   const runs = groupAdjacentSpans(transcript, spans);
-  const isLeading = runs.length > 0 && !hasWords(transcript.slice(0, runs[0][0].startIndex));
-  const leadingRun = isLeading && spokenValues.length > 0 ? runs[0] : [];
-  const lastLeadingSpan: Span | undefined = leadingRun[leadingRun.length - 1];
+  const startsWithNumber = spans.length > 0 && !hasWords(transcript.slice(0, spans[0].startIndex));
+  const leading = classifyLeadingRun(
+    startsWithNumber && spokenValues.length > 0 ? runs[0] : [],
+    spokenValues.slice(Math.max(0, earlierCount - 1)),
+    language,
+  );
 
-  // A growing transcript starts with every number counted so far. Only its last number can be the
-  // user's, as in "7 8 3 sets"; the app's last one is the latest that it spoke before the words.
-  const ownSpans = new Set(leadingRun.slice(0, -1));
-  const latestValues = spokenValues.slice(Math.max(0, earlierCount - 1));
-  if (
-    lastLeadingSpan &&
-    latestValues.some((value) => canEndWith(lastLeadingSpan, value, language))
-  ) {
-    ownSpans.add(lastLeadingSpan);
-  }
-
-  // Each number that overlapped the words explains one occurrence.
-  const unheardValues = spokenValues.slice(earlierCount).filter((value) => {
-    if (leadingRun.some((span) => ownSpans.has(span) && span.value === value)) return false;
+  // Each number that overlapped the user's words explains one occurrence.
+  const ownSpans = new Set(leading.ownSpans);
+  const unheardValues: number[] = [];
+  for (const value of spokenValues.slice(earlierCount)) {
+    if (leading.ownSpans.some((span) => span.value === value)) continue;
     const span = spans.find((candidate) => candidate.value === value && !ownSpans.has(candidate));
     if (span) ownSpans.add(span);
-    return !span;
-  });
+    else unheardValues.push(value);
+  }
 
-  const isMerged = (span: Span): boolean =>
-    unheardValues.some((value) => canEndWith(span, value, language)) ||
-    (span === lastLeadingSpan &&
-      latestValues.some(
-        (value) => canStartWith(span, value) && !leadingRun.some((other) => other.value === value),
-      ));
-  const surplusSpans = runs.flatMap((run) => {
-    const ownMembers = run.filter((span) => ownSpans.has(span));
-    return ownMembers.length < run.length ? ownMembers : ownMembers.slice(0, -1);
-  });
+  const endsWithUnheardValue = (span: Span): boolean =>
+    !ownSpans.has(span) && unheardValues.some((value) => canEndWith(span, value, language));
+  const surplusSpans = runs.flatMap((run) => findSurplusSpans(run, ownSpans));
   return {
     withoutSurplus: removeSpans(transcript, surplusSpans),
     withoutOwnNumbers: removeSpans(transcript, [...ownSpans]),
     hasOnlyNumbers: !hasWords(removeSpans(transcript, spans)),
-    hasMergedNumber: spans.some((span) => !ownSpans.has(span) && isMerged(span)),
+    hasMergedNumber: leading.hasMergedNumber || spans.some(endsWithUnheardValue),
   };
 }
 
+/**
+ * A growing transcript starts with every number counted so far. Only the last number of that run
+ * can be the user's, as in "7 8 3 sets". `latestValues` are those that can directly precede it.
+ */
+function classifyLeadingRun(
+  run: Span[],
+  latestValues: number[],
+  language: Language,
+): { ownSpans: Span[]; hasMergedNumber: boolean } {
+  const lastSpan = run[run.length - 1];
+  if (run.length === 0 || latestValues.some((value) => canEndWith(lastSpan, value, language))) {
+    return { ownSpans: run, hasMergedNumber: false };
+  }
+  const unheardValues = latestValues.filter((value) => !run.some((span) => span.value === value));
+  return {
+    ownSpans: run.slice(0, -1),
+    hasMergedNumber: unheardValues.some((value) => canStartWith(lastSpan, value)),
+  };
+}
+
+/** A run without a number of the user keeps its last one, which both may have said. */
+function findSurplusSpans(run: Span[], ownSpans: ReadonlySet<Span>): Span[] {
+  const ownMembers = run.filter((span) => ownSpans.has(span));
+  const hasUserNumber = run.some((span) => !ownSpans.has(span) && !span.isHomophone);
+  return hasUserNumber ? ownMembers : ownMembers.slice(0, -1);
+}
+
 function findSpans(transcript: string, language: Language, spokenValues: number[]): Span[] {
-  const numbers = findNumbers(transcript, language);
-  const homophones = splitWords(transcript).flatMap(({ text, startIndex, endIndex }) => {
-    const value = HOMOPHONES[language].get(text);
-    return value !== undefined && spokenValues.includes(value)
-      ? { value, startIndex, endIndex }
-      : [];
+  const spans = findNumbers(transcript, language).map((span): Span => {
+    const text = transcript.slice(span.startIndex, span.endIndex);
+    const digitText = /^[\d.,:]+$/.test(text) ? text : String(span.value);
+    return { ...span, digits: digitText.replace(/\D/g, ''), isHomophone: false };
   });
-  return [...numbers, ...homophones]
-    .sort((first, second) => first.startIndex - second.startIndex)
-    .map((span) => {
-      const text = transcript.slice(span.startIndex, span.endIndex);
-      return {
-        ...span,
-        digits: (/^[\d.,:]+$/.test(text) ? text : String(span.value)).replace(/\D/g, ''),
-      };
-    });
+  for (const { text, startIndex, endIndex } of splitWords(transcript)) {
+    const value = HOMOPHONES[language].get(text);
+    if (value === undefined || !spokenValues.includes(value)) continue;
+    spans.push({ value, startIndex, endIndex, digits: String(value), isHomophone: true });
+  }
+  return spans.sort((first, second) => first.startIndex - second.startIndex);
 }
 
 function groupAdjacentSpans(transcript: string, spans: Span[]): Span[][] {

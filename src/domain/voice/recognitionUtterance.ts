@@ -90,7 +90,7 @@ export function commitUtterance(draft: RecognitionDraft, isFinal = false): void 
   const { text, interpretation } = utterance;
   state.numbersMutedUntilMs = null;
   if (interpretation.type === 'none') {
-    reportMiss(draft, text);
+    if (!utterance.canBeOwnNumber) reportMiss(draft, text);
     if (isFinal) return;
   } else {
     if (interpretation.type === 'commands') state.spokenMissCount = 0;

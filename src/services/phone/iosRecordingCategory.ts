@@ -5,11 +5,15 @@ import type { SetCategoryOptions } from 'expo-speech-recognition';
  * route. The library's default mode, 'measurement', lowers speech and stops the user's music.
  */
 export function getIosRecordingCategory(usesPhoneMicrophone: boolean): SetCategoryOptions {
-  // A2DP is output only: the earbuds keep playing in full quality while the phone records.
-  const bluetoothOption = usesPhoneMicrophone ? 'allowBluetoothA2DP' : 'allowBluetooth';
   return {
     category: 'playAndRecord',
     mode: 'default',
-    categoryOptions: [bluetoothOption, 'defaultToSpeaker', 'mixWithOthers'],
+    // A2DP is output only, in full quality. 'allowBluetooth' takes precedence on a headset.
+    categoryOptions: [
+      ...(usesPhoneMicrophone ? [] : (['allowBluetooth'] as const)),
+      'allowBluetoothA2DP',
+      'defaultToSpeaker',
+      'mixWithOthers',
+    ],
   };
 }

@@ -1,4 +1,3 @@
-import { isDenial } from '../../domain/voice/microphoneStatus';
 import type { RecognitionOutcome, RecognitionProblem } from '../../domain/voice/recognitionState';
 import type { VoiceDependencies } from './voiceDependencies';
 
@@ -54,18 +53,11 @@ function speakNotice({ speechQueue, workoutStore }: VoiceDependencies, text: str
 }
 
 export function showProblemToast(
-  { services, i18n, toastStore }: VoiceDependencies,
+  { i18n, toastStore }: VoiceDependencies,
   problem: RecognitionProblem,
 ): void {
-  const action = {
-    label: i18n.t('voice.openSettings'),
-    onPress: () => services.appLifecycle.openSystemSettings(),
-  };
-  toastStore.getState().showToast({
-    message: i18n.t(`voice.problems.${problem}.explanation`),
-    tone: 'error',
-    action: isDenial(problem) ? action : undefined,
-  });
+  const message = i18n.t(`voice.problems.${problem}.explanation`);
+  toastStore.getState().showToast({ message, tone: 'error' });
 }
 
 function respondToSpeech(

@@ -17,7 +17,7 @@ export const voice = {
     earbuds: 'Listening through your earbuds',
     inCall: 'Waiting for the call to end',
     retrying: 'Reconnecting… The buttons still work',
-    noVoice: 'No English voice is installed, so reps are beeps',
+    noVoice: 'No English voice, so reps are beeps',
     heard: '“{{text}}”',
     help: 'Voice commands',
   },

@@ -10,7 +10,7 @@ export const voice: Translation<typeof source> = {
     speaking: 'Repcall sedang berbicara. Matikan kontrol suara',
     inCall: 'Menunggu panggilan berakhir. Matikan kontrol suara',
     retrying: 'Menyambung ulang. Matikan kontrol suara',
-    denied: 'Izin mikrofon ditolak. Izinkan di pengaturan',
+    denied: 'Izin mikrofon ditolak. Izinkan di setelan',
     unavailable: 'Kontrol suara tidak tersedia. Coba lagi',
   },
   caption: {
@@ -20,11 +20,11 @@ export const voice: Translation<typeof source> = {
     earbuds: 'Mendengarkan lewat earbud',
     inCall: 'Menunggu panggilan berakhir',
     retrying: 'Menyambung ulang… Tombol tetap berfungsi',
-    noVoice: 'Suara bahasa Indonesia belum terpasang, jadi hitungan berupa bip',
+    noVoice: 'Tanpa suara Indonesia, hitungan berupa bunyi bip',
     heard: '“{{text}}”',
     help: 'Perintah suara',
   },
-  openSettings: 'Buka pengaturan',
+  openSettings: 'Buka setelan',
   problems: {
     denied: {
       caption: 'Akses mikrofon mati.',
@@ -47,7 +47,7 @@ export const voice: Translation<typeof source> = {
     unsupportedLanguage: {
       caption: 'Ponsel ini belum mengenali bahasa Indonesia',
       explanation:
-        'Tambahkan bahasa Indonesia di pengaturan dikte atau ketik dengan suara. Tombol tetap berfungsi.',
+        'Tambahkan bahasa Indonesia di setelan dikte atau ketik dengan suara. Tombol tetap berfungsi.',
     },
   },
   notices: {
@@ -56,7 +56,7 @@ export const voice: Translation<typeof source> = {
     retrying: 'Layanan ucapan tidak merespons. Gunakan tombol selagi Repcall mencoba lagi.',
     retryingOffline:
       'Pengenalan ucapan sedang offline. Gunakan tombol selagi Repcall mencoba lagi.',
-    noVoice: 'Agar hitungan terdengar, pasang suara bahasa Indonesia di pengaturan teks ke ucapan.',
+    noVoice: 'Agar hitungan terdengar, pasang suara bahasa Indonesia di setelan teks ke ucapan.',
   },
   spoken: {
     miss: 'Maaf, kurang jelas',
