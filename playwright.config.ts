@@ -31,7 +31,15 @@ export default defineConfig<AppOptions>({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },
-  projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...screenProjects],
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    ...screenProjects,
+    {
+      name: 'screens-large-text',
+      testMatch: '*.screens.ts',
+      use: { language: 'id', viewport: SMALL_PHONE_VIEWPORT, fontScale: 2 },
+    },
+  ],
   webServer: {
     command: 'npm run dev',
     url: BASE_URL,

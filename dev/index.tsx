@@ -7,6 +7,7 @@ import { createBrowserServices } from './browserServices';
 import { ControlPanel } from './ControlPanel';
 import { createDevControls } from './devControls';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
+import { emulateFontScale } from './fakes/emulateFontScale';
 
 const MIN_PANEL_WINDOW_WIDTH = 800;
 
@@ -14,6 +15,9 @@ const services = createBrowserServices();
 // BottomSheetTextInput throws on blur in a browser, which has no keyboard to avoid.
 const nativeComponents = { SheetTextInput: TextInput, DatePicker: BrowserDatePicker };
 globalThis.devControls = createDevControls(services);
+
+const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+if (fontScale > 1) emulateFontScale(fontScale);
 
 function DevRoot(): ReactNode {
   const isWide = useWindowDimensions().width >= MIN_PANEL_WINDOW_WIDTH;

@@ -20,10 +20,12 @@ import {
   type EntryName,
   type ValueEntry,
 } from '../../src/hooks/train/useValueEntry';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { spacing } from '../../src/theme';
 
 export function TrainScreen(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const sendCommand = useSendCommand();
   const createEntry = useValueEntry();
   const [entry, setEntry] = useState<ValueEntry | null>(null);
@@ -31,17 +33,27 @@ export function TrainScreen(): ReactNode {
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const openEntry = (name: EntryName): void => setEntry(createEntry(name));
 
-  return (
-    <View style={[screenStyles.screen, { paddingTop: insets.top }]}>
+  // With large text these rows scroll too, or they would leave no room for the counter.
+  const topRows = (
+    <>
       <TrainHeader onShowExercise={setShownExerciseId} />
       <ExerciseStrip onShowExercise={setShownExerciseId} />
       <WriteFailureBanner />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <CounterStage onEnterValue={openEntry} />
-        <VoiceCaption onOpenHelp={() => setIsHelpVisible(true)} />
-        <View style={styles.controls}>
-          <ParameterSteppers onEnterValue={openEntry} />
-          <QuickActions />
+    </>
+  );
+
+  return (
+    <View style={[screenStyles.screen, { paddingTop: insets.top }]}>
+      {!isLargeText && topRows}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
+        {isLargeText && topRows}
+        <View style={styles.content}>
+          <CounterStage onEnterValue={openEntry} />
+          <VoiceCaption onOpenHelp={() => setIsHelpVisible(true)} />
+          <View style={styles.controls}>
+            <ParameterSteppers onEnterValue={openEntry} />
+            <QuickActions />
+          </View>
         </View>
       </ScrollView>
       <TransportControls />
@@ -64,6 +76,7 @@ export function TrainScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   controls: { gap: spacing.sm },
 });

@@ -33,6 +33,8 @@ export function Counter({ size }: { size: number }): ReactNode {
   }, [isPulsing, scale, value]);
 
   const isCompact = size < COMPACT_RING_SIZE;
+  // The ring does not grow with the system text size, so its text barely can.
+  const maxFontScale = isCompact ? 1 : 1.2;
   const numeralSize = Math.round(size * NUMERAL_SCALES[value.length] * (isCompact ? 0.85 : 1));
   return (
     <View
@@ -47,7 +49,7 @@ export function Counter({ size }: { size: number }): ReactNode {
         testID="counter-phase"
         variant="overline"
         color={color}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={maxFontScale}
         style={!isCompact && styles.largePhase}
       >
         {phaseLabel}
@@ -62,7 +64,7 @@ export function Counter({ size }: { size: number }): ReactNode {
         variant={isCompact ? 'caption' : 'body'}
         color="textMuted"
         isCentered
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.detail}
       >
         {detail}

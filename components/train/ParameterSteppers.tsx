@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PARAMETER_COMMANDS } from '../../src/domain/workout/commands';
 import {
   PARAMETER_LIMITS,
@@ -10,9 +10,10 @@ import {
 import { getCountMode } from '../../src/domain/workout/workoutState';
 import { useSendCommand } from '../../src/hooks/train/useSendCommand';
 import { useWorkoutStore } from '../../src/hooks/useAppStores';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { formatClock, formatDecimal } from '../../src/i18n/formatNumber';
-import { LARGE_FONT_SCALE, spacing } from '../../src/theme';
+import { spacing } from '../../src/theme';
 import { Stepper } from '../ui/Stepper';
 
 const PARAMETER_NAMES: ParameterName[] = ['reps', 'speedSec', 'restSec', 'sets'];
@@ -24,7 +25,7 @@ export function ParameterSteppers({
 }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const sendCommand = useSendCommand();
   const parameters = useWorkoutStore(({ workout }) => workout.parameters);
   const countMode = useWorkoutStore(({ workout }) => getCountMode(workout));
@@ -57,7 +58,7 @@ export function ParameterSteppers({
               })
             }
             onPressValue={isFixed ? undefined : () => onEnterValue(name)}
-            style={fontScale >= LARGE_FONT_SCALE ? styles.fullWidth : styles.halfWidth}
+            style={isLargeText ? styles.fullWidth : styles.halfWidth}
           />
         );
       })}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { PARAMETER_LIMITS } from '../../src/domain/workout/parameters';
 import { getCountMode, isResting, isSetUnderway } from '../../src/domain/workout/workoutState';
 import { useSendCommand } from '../../src/hooks/train/useSendCommand';
 import { useWorkoutStore } from '../../src/hooks/useAppStores';
-import { colors, LARGE_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -19,7 +20,7 @@ const COMMAND_TYPES = [
 
 export function QuickActions(): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const sendCommand = useSendCommand();
   const isEnabledByType = useWorkoutStore(
     useShallow(({ workout }) => {
@@ -42,7 +43,7 @@ export function QuickActions(): ReactNode {
           key={type}
           disabled={!isEnabledByType[type]}
           onPress={() => sendCommand({ type })}
-          style={[styles.action, fontScale >= LARGE_FONT_SCALE && styles.halfWidth]}
+          style={[styles.action, isLargeText && styles.halfWidth]}
         >
           <Text variant="smallLabel" isCentered style={styles.label}>
             {t(`train.commands.${type}`)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isResting } from '../../src/domain/workout/workoutState';
 import { useCounterDisplay } from '../../src/hooks/train/useCounterDisplay';
 import { useWorkoutStore } from '../../src/hooks/useAppStores';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { colors, radius, spacing } from '../../src/theme';
 import { ExercisePoster } from '../exercises/ExercisePoster';
@@ -36,12 +37,13 @@ export function RecoverySheet(): ReactNode {
 
 function InterruptedSet(): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
   const { workout, color, value, detail } = useCounterDisplay();
   return (
     <View style={styles.card}>
       {workout.exercise && <ExercisePoster exerciseId={workout.exercise.id} size={56} />}
-      <View style={styles.titles}>
+      <View style={isLargeText ? styles.fullWidthTitles : styles.titles}>
         <Text variant="label">{workout.exercise?.names[language] ?? t('common.counter')}</Text>
         <Text variant="caption" color="textMuted">
           {isResting(workout)
@@ -62,6 +64,7 @@ function InterruptedSet(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
@@ -69,4 +72,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   titles: { flex: 1 },
+  fullWidthTitles: { flexBasis: '100%' },
 });

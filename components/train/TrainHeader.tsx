@@ -9,6 +9,7 @@ import {
   useShowToast,
   useWorkoutStore,
 } from '../../src/hooks/useAppStores';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { formatClock } from '../../src/i18n/formatNumber';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme';
@@ -32,6 +33,7 @@ export function TrainHeader({
   const { t } = useTranslation();
   const language = useLanguage();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isLargeText = useIsLargeText();
   const catalog = useCatalog();
   const { workoutStore } = useAppStores();
   const sendCommand = useSendCommand();
@@ -52,7 +54,7 @@ export function TrainHeader({
   }
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrappedHeader]}>
       {exercise && (
         <Touchable
           aria-label={t('train.showSteps', { name: title })}
@@ -62,7 +64,7 @@ export function TrainHeader({
           <ExerciseAnimation exercise={exercise} style={styles.animation} />
         </Touchable>
       )}
-      <View style={styles.titles}>
+      <View style={isLargeText ? styles.fullWidthTitles : styles.titles}>
         <Text
           role="heading"
           variant={title.length > SHORT_TITLE_LENGTH ? longTitleVariant : 'heading'}
@@ -137,7 +139,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   animation: { flex: 1 },
+  wrappedHeader: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   titles: { flex: 1 },
+  fullWidthTitles: { flexGrow: 1, flexBasis: '78%' },
   subtitle: { fontVariant: ['tabular-nums'] },
   newSession: {
     minWidth: MIN_TOUCH_SIZE,

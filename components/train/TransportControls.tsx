@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isRunning } from '../../src/domain/workout/workoutState';
 import { useSendCommand } from '../../src/hooks/train/useSendCommand';
 import { useWorkoutStore } from '../../src/hooks/useAppStores';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, radius, spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -14,11 +15,14 @@ const CONTROL_SIZE = 56;
 /** The pinned bottom row: stop, the main button and the microphone. */
 export function TransportControls(): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const sendCommand = useSendCommand();
   const mainCommandType = useWorkoutStore(({ workout }) => {
     if (isRunning(workout)) return 'pauseCounting';
     return workout.phase === 'paused' ? 'resumeCounting' : 'startCounting';
   });
+
+  const mainIcon = mainCommandType === 'pauseCounting' ? 'pause' : 'play';
 
   return (
     <View style={styles.row}>
@@ -30,7 +34,7 @@ export function TransportControls(): ReactNode {
         style={styles.stopButton}
       />
       <Button
-        icon={mainCommandType === 'pauseCounting' ? 'pause' : 'play'}
+        icon={isLargeText ? undefined : mainIcon}
         label={t(`train.commands.${mainCommandType}`)}
         onPress={() => sendCommand({ type: mainCommandType })}
         style={styles.mainButton}
@@ -54,5 +58,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.raised,
   },
-  mainButton: { flex: 1, minHeight: CONTROL_SIZE, borderRadius: radius.pill },
+  mainButton: {
+    flex: 1,
+    paddingHorizontal: spacing.xs,
+    minHeight: CONTROL_SIZE,
+    borderRadius: radius.pill,
+  },
 });

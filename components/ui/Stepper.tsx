@@ -14,6 +14,8 @@ const COMPACT_WIDTH = 156;
 
 interface StepperProps {
   label: string;
+  /** Set it where the row beside the stepper already names the value. */
+  isLabelHidden?: boolean;
   valueText: string;
   canDecrease: boolean;
   canIncrease: boolean;
@@ -25,6 +27,7 @@ interface StepperProps {
 
 export function Stepper({
   label,
+  isLabelHidden = false,
   valueText,
   canDecrease,
   canIncrease,
@@ -39,15 +42,17 @@ export function Stepper({
       <Numeral size={isCompact ? 20 : 24} numberOfLines={1} adjustsFontSizeToFit>
         {valueText}
       </Numeral>
-      <Text
-        variant="caption"
-        color="textMuted"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={isCompact ? styles.compactLabel : styles.label}
-      >
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={isCompact ? styles.compactLabel : styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </>
   );
   return (

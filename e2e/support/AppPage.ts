@@ -5,6 +5,7 @@ import type {} from '../../dev/devControls';
 import type { Language } from '../../src/domain/language';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { TabParamList } from '../../src/routes';
+import { auditScreen } from './auditScreen';
 
 /** Long enough for a sheet or a screen transition to end. */
 const ANIMATION_SETTLE_MS = 500;
@@ -19,6 +20,7 @@ export class AppPage {
   constructor(
     readonly page: Page,
     readonly language: Language,
+    private readonly fontScale: number,
     private readonly screenshotDirectory: string,
   ) {
     this.t = createI18n(language).t;
@@ -26,7 +28,7 @@ export class AppPage {
 
   /** Starts the app. A second call is a kill and a relaunch: only stored data survives it. */
   async launch(): Promise<void> {
-    await this.page.goto('/');
+    await this.page.goto(`/?fontScale=${this.fontScale}`);
     await expect(this.page.getByTestId('counter')).toBeVisible({ timeout: 120_000 });
   }
 
@@ -93,9 +95,15 @@ export class AppPage {
     return this.page.evaluate(() => devControls.getUtterances().map(({ text }) => text));
   }
 
+  /** Saves a screenshot, and fails the test at its end if the screen has an audit fault. */
   async captureScreen(name: string): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
-    await this.page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await this.page.waitForFunction(() => {
+      // A lazy image far below the fold would never load.
+      for (const image of document.images) image.loading = 'eager';
+      return [...document.images].every((image) => image.complete);
+    });
     await this.page.screenshot({ path: path.join(this.screenshotDirectory, `${name}.png`) });
+    expect.soft(await auditScreen(this.page), `Audit of ${name}`).toEqual([]);
   }
 }

@@ -7,22 +7,26 @@ export { expect };
 /** Sunday 10 January 2027, 09:00 in the tests' time zone. */
 export const START_TIME = new Date('2027-01-10T09:00:00+07:00');
 
-/** Notices that libraries log in a browser only. */
+/** Notices that libraries log in development, which the app does not cause. */
 const LIBRARY_WARNINGS = [
   /props\.pointerEvents is deprecated/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
   /"shadow\*" style props are deprecated/,
 ];
 
 export interface AppOptions {
   /** The phone's language, which a first launch follows. */
   language: Language;
+  /** The phone's text size: 2 is 200 %. */
+  fontScale: number;
 }
 
 /** `app` is a fresh install on Train. A test fails on console output or a remote request. */
 export const test = base.extend<AppOptions & { app: AppPage }>({
   language: ['en', { option: true }],
+  fontScale: [1, { option: true }],
   locale: ({ language }, use) => use(LANGUAGE_TAGS[language]),
-  app: async ({ page, language }, use, testInfo) => {
+  app: async ({ page, language, fontScale }, use, testInfo) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
@@ -42,6 +46,7 @@ export const test = base.extend<AppOptions & { app: AppPage }>({
     const app = new AppPage(
       page,
       language,
+      fontScale,
       `output/screenshots/${testInfo.project.name.replace('screens-', '')}`,
     );
     await app.launch();

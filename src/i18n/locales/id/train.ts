@@ -32,7 +32,7 @@ export const train: Translation<typeof source> = {
   firstSide: 'Sisi pertama',
   secondSide: 'Sisi kedua',
   time: 'Waktu',
-  speedValue: '{{value}} d',
+  speedValue: '{{value}} s',
   repOfSet: 'dari {{target}} · set {{setNumber}}/{{setCount}}',
   nextSet: 'Berikutnya: set {{setNumber}}/{{setCount}}',
   lastSet: 'Set tadi',

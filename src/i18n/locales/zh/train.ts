@@ -32,7 +32,7 @@ export const train: Translation<typeof source> = {
   firstSide: '第一侧',
   secondSide: '另一侧',
   time: '时长',
-  speedValue: '{{value}}秒',
+  speedValue: '{{value}} s',
   repOfSet: '共 {{target}} 次 · 第 {{setNumber}}/{{setCount}} 组',
   nextSet: '接下来：第 {{setNumber}}/{{setCount}} 组',
   lastSet: '上一组',

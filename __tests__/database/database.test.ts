@@ -1,0 +1,36 @@
+import { openMemoryConnection } from '../../dev/fakes/openMemoryConnection';
+import type { SqlConnection } from '../../src/db/database';
+import { openDatabase } from '../../src/db/openDatabase';
+
+const insertSetting = (connection: SqlConnection) =>
+  connection.runAsync("INSERT INTO settings VALUES ('unit', '\"lb\"', 1)", []);
+const listSettingKeys = (connection: SqlConnection) =>
+  connection.getAllAsync('SELECT key FROM settings', []);
+
+test('a read waits for an earlier write', async () => {
+  const database = await openDatabase(await openMemoryConnection());
+  void database.write(insertSetting);
+  expect(await database.read(listSettingKeys)).toEqual([{ key: 'unit' }]);
+});
+
+test('a write that throws is rolled back, and later tasks run', async () => {
+  const database = await openDatabase(await openMemoryConnection());
+  const failingWrite = database.write(async (connection) => {
+    await insertSetting(connection);
+    throw new Error('injected');
+  });
+  await expect(failingWrite).rejects.toThrow('injected');
+  expect(await database.read(listSettingKeys)).toEqual([]);
+});
+
+test('opening a current database keeps its data', async () => {
+  const connection = await openMemoryConnection();
+  await (await openDatabase(connection)).write(insertSetting);
+  expect(await (await openDatabase(connection)).read(listSettingKeys)).toHaveLength(1);
+});
+
+test('a database from a newer release is refused', async () => {
+  const connection = await openMemoryConnection();
+  await connection.execAsync('PRAGMA user_version = 2');
+  await expect(openDatabase(connection)).rejects.toThrow('Schema version 2 is newer');
+});
