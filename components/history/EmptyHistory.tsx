@@ -6,7 +6,6 @@ import { EXERCISE_IMAGES } from '../../assets/exercises';
 import { useOpenTab } from '../../src/hooks/useAppNavigation';
 import { EmptyState } from '../ui/EmptyState';
 import { Glow } from '../ui/Glow';
-import { screenStyles } from '../ui/Screen';
 
 const FIGURE_HEIGHT_RATIO = 0.28;
 
@@ -26,7 +25,7 @@ export function EmptyHistory(): ReactNode {
     </View>
   );
   return (
-    <ScrollView contentContainerStyle={screenStyles.content}>
+    <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         illustration={illustration}
         title={t('history.empty.title')}
@@ -35,3 +34,7 @@ export function EmptyHistory(): ReactNode {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignSelf: 'center', maxWidth: 320 },
+});

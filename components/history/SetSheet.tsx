@@ -5,6 +5,7 @@ import type { SetRecord } from '../../src/domain/history/workoutRecords';
 import { useHistoryFormat } from '../../src/hooks/history/useHistoryFormat';
 import { useSetForm } from '../../src/hooks/history/useSetForm';
 import type { SetDraft } from '../../src/hooks/history/useWorkoutEditor';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import { FormSheet } from '../ui/FormSheet';
@@ -31,7 +32,8 @@ export function SetSheet({
   const isTimed = set.countMode === 'seconds';
   const isPerSide = set.secondSideRepsDone !== null;
   const secondsSuffix = t('history.set.secondsSuffix');
-  const fieldProps = { control, selectTextOnFocus: true, containerStyle: styles.field };
+  const containerStyle = useIsLargeText() ? styles.fullWidthField : styles.field;
+  const fieldProps = { control, selectTextOnFocus: true, containerStyle };
   const countProps = {
     ...fieldProps,
     inputMode: 'numeric',
@@ -104,4 +106,5 @@ export function SetSheet({
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginBottom: spacing.xs },
   field: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthField: { width: '100%' },
 });

@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { StreakSummary, WeekDay } from '../../src/domain/history/streakSummary';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { formatDate } from '../../src/i18n/formatDate';
-import { colors, spacing } from '../../src/theme';
+import { colors, getTint, spacing } from '../../src/theme';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Numeral } from '../ui/Numeral';
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     height: DAY_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.raised,
+    backgroundColor: getTint('text', 0.08),
     borderRadius: DAY_SIZE / 2,
   },
   todayMarker: { borderColor: colors.caution, borderWidth: 2 },

@@ -5,7 +5,7 @@ import { WEIGHT_UNITS } from '../../src/domain/units/weight';
 import { useChangeSetting } from '../../src/hooks/settings/useChangeSetting';
 import { useSetting } from '../../src/hooks/useAppStores';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { COMPACT_CONTROL_WIDTH, ControlRow } from './SettingsRow';
+import { ControlRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
 /** Each language names itself, so that it can be found from any other. */
@@ -18,11 +18,7 @@ export function GeneralSection(): ReactNode {
   const unit = useSetting('unit');
   return (
     <SettingsSection title={t('settings.sections.general')}>
-      <ControlRow
-        label={t('settings.language')}
-        description={t('settings.languageHint')}
-        controlWidth="100%"
-      >
+      <ControlRow label={t('settings.language')} description={t('settings.languageHint')} isStacked>
         <SegmentedControl
           label={t('settings.language')}
           options={LANGUAGES}
@@ -31,7 +27,7 @@ export function GeneralSection(): ReactNode {
           onChange={(option) => void changeSetting('language', option)}
         />
       </ControlRow>
-      <ControlRow label={t('settings.unit')} controlWidth={COMPACT_CONTROL_WIDTH}>
+      <ControlRow label={t('settings.unit')}>
         <SegmentedControl
           label={t('settings.unit')}
           options={WEIGHT_UNITS}

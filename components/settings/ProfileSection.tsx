@@ -11,7 +11,7 @@ import { spacing } from '../../src/theme';
 import { PastDateField } from '../body/PastDateField';
 import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { COMPACT_CONTROL_WIDTH, ControlRow } from './SettingsRow';
+import { ControlRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
 const INITIAL_BIRTH_DATE = '1995-01-01';
@@ -42,7 +42,7 @@ export function ProfileSection(): ReactNode {
 
   return (
     <SettingsSection title={t('settings.sections.profile')} footnote={t('settings.profileHint')}>
-      <ControlRow label={t('settings.sex')} controlWidth={COMPACT_CONTROL_WIDTH}>
+      <ControlRow label={t('settings.sex')}>
         <SegmentedControl
           label={t('settings.sex')}
           options={SEXES}

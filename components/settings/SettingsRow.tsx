@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { getTint, spacing } from '../../src/theme';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
+import { colors, getTint, spacing } from '../../src/theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export const COMPACT_CONTROL_WIDTH = 148;
+const CONTROL_WIDTH = 156;
 
 interface RowTextProps {
   label: string;
@@ -26,17 +27,43 @@ function RowText({ label, description }: RowTextProps): ReactNode {
 }
 
 interface ControlRowProps extends RowTextProps {
-  /** The control moves below the text when this width does not fit beside it. */
-  controlWidth?: number | '100%';
+  /** Puts the control below the text. Large text does so too. */
+  isStacked?: boolean;
   children: ReactNode;
 }
 
-export function ControlRow({ controlWidth, children, ...textProps }: ControlRowProps): ReactNode {
+export function ControlRow({
+  isStacked = false,
+  children,
+  ...textProps
+}: ControlRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, styles.wrappingRow]}>
       <RowText {...textProps} />
-      <View style={{ width: controlWidth }}>{children}</View>
+      <View style={{ width: isStacked || isLargeText ? '100%' : CONTROL_WIDTH }}>{children}</View>
     </View>
+  );
+}
+
+interface SwitchRowProps extends RowTextProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row toggles, because a native switch is smaller than a touch target. */
+export function SwitchRow({ value, onChange, ...textProps }: SwitchRowProps): ReactNode {
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.row}>
+      <RowText {...textProps} />
+      <Switch
+        aria-label={textProps.label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ false: colors.handle, true: colors.primary }}
+        thumbColor={colors.text}
+      />
+    </Pressable>
   );
 }
 
@@ -55,11 +82,14 @@ export function ActionRow({
   onPress,
   ...textProps
 }: ActionRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable disabled={disabled} onPress={onPress} style={styles.row}>
-      <View style={styles.iconTile}>
-        <Icon name={icon} color="primary" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.iconTile}>
+          <Icon name={icon} color="primary" />
+        </View>
+      )}
       <RowText {...textProps} />
       {opensScreen && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </Touchable>

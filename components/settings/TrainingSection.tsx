@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { clampToRange, type Range } from '../../src/domain/range';
 import { COUNTDOWN_LIMITS_SEC, REMINDER_LIMITS_SEC } from '../../src/domain/settings';
 import { useChangeSetting } from '../../src/hooks/settings/useChangeSetting';
 import { useSetting } from '../../src/hooks/useAppStores';
 import { formatClock } from '../../src/i18n/formatNumber';
-import { colors } from '../../src/theme';
 import { Stepper } from '../ui/Stepper';
-import { COMPACT_CONTROL_WIDTH, ControlRow } from './SettingsRow';
+import { ControlRow, SwitchRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
 const REMINDER_STEP_SEC = 15;
@@ -25,18 +24,12 @@ export function TrainingSection(): ReactNode {
         limits={REMINDER_LIMITS_SEC}
         stepSec={REMINDER_STEP_SEC}
       />
-      <ControlRow
+      <SwitchRow
         label={t('settings.phoneMicrophone')}
         description={t('settings.phoneMicrophoneHint')}
-      >
-        <Switch
-          aria-label={t('settings.phoneMicrophone')}
-          value={usesPhoneMicrophone}
-          onValueChange={(isEnabled) => void changeSetting('usesPhoneMicrophone', isEnabled)}
-          trackColor={{ false: colors.handle, true: colors.primary }}
-          thumbColor={colors.text}
-        />
-      </ControlRow>
+        value={usesPhoneMicrophone}
+        onChange={(isEnabled) => void changeSetting('usesPhoneMicrophone', isEnabled)}
+      />
     </SettingsSection>
   );
 }
@@ -53,13 +46,10 @@ function DurationRow({ name, limits, stepSec }: DurationRowProps): ReactNode {
   const valueSec = useSetting(name);
   const duration = valueSec < 60 ? t('common.seconds', { value: valueSec }) : formatClock(valueSec);
   return (
-    <ControlRow
-      label={t(`settings.${name}.label`)}
-      description={t(`settings.${name}.hint`)}
-      controlWidth={COMPACT_CONTROL_WIDTH}
-    >
+    <ControlRow label={t(`settings.${name}.label`)} description={t(`settings.${name}.hint`)}>
       <Stepper
         label={t(`settings.${name}.label`)}
+        isLabelHidden
         valueText={valueSec === 0 ? t('settings.off') : duration}
         canDecrease={valueSec > limits.min}
         canIncrease={valueSec < limits.max}

@@ -76,6 +76,7 @@ test('progress and a new best', async ({ app, language }) => {
   await app.getButton(app.t('common.start')).click();
   await app.getButton(app.t('common.increase', { name: app.t('common.parameters.reps') })).click();
   await history.countOneSet();
+  await app.getButton(app.t('train.commands.skipRest')).click();
   await app.advanceToPhase('work');
   await app.advanceTime(10_000);
   await history.finishWorkout();

@@ -2,6 +2,7 @@
 import type { DatedEntry } from '../body/bodyRecords';
 import type { CategoryRecord } from '../exercises/catalogRecords';
 import { MUSCLE_GROUPS, type MuscleGroup } from '../exercises/exercise';
+import { splitWords } from '../exercises/splitWords';
 import type { SetRecord, Workout } from '../history/workoutRecords';
 import type { Language } from '../language';
 import { toLocalDate, type LocalDate } from '../localDate';
@@ -75,8 +76,12 @@ export function decodeCategory(category: FileCategory): CategoryRecord {
   };
 }
 
+/** Muscles are free text in the file. "Upper back" matches `upperBack`. */
 function selectKnownMuscles(names: string[] | null | undefined): MuscleGroup[] | null {
-  return names?.flatMap((name) => MUSCLE_GROUPS.filter((muscle) => muscle === name)) ?? null;
+  const keys = names?.map((name) => splitWords(name).join(''));
+  return (
+    keys?.flatMap((key) => MUSCLE_GROUPS.filter((muscle) => muscle.toLowerCase() === key)) ?? null
+  );
 }
 
 /** A rename is the same in every language, so differing names of a built-in are bundled ones. */

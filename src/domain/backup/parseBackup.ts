@@ -33,7 +33,10 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const headerSchema = z
-  .looseObject({ app: z.literal(BACKUP_APP_ID).optional(), version: z.int().min(1) })
+  .looseObject({
+    app: z.literal(BACKUP_APP_ID).optional(),
+    version: z.coerce.number().int().min(1),
+  })
   .refine((header) => 'app' in header || 'workouts' in header || 'weights' in header);
 
 const identifiedSchema = z.object({ id: z.string().min(1) });
