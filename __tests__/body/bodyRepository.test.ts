@@ -6,7 +6,6 @@ import {
   deleteHeight,
   deleteShape,
   deleteWeight,
-  listWeights,
   loadBodyHistory,
   upsertHeight,
   upsertShape,
@@ -46,7 +45,7 @@ test('an upsert with a stored id replaces the entry', async () => {
   await insertHistory();
   const editedEntry = { ...history.weights[0], kg: 79, date: '2026-10-01', updatedAt: 5 };
   await upsertWeight(connection, editedEntry);
-  expect(await listWeights(connection)).toEqual([editedEntry]);
+  expect((await loadBodyHistory(connection)).weights).toEqual([editedEntry]);
 });
 
 test('entries are ordered by date, then by update time', async () => {
@@ -56,7 +55,7 @@ test('entries are ordered by date, then by update time', async () => {
     createWeight(TODAY, 72, 2),
   ];
   for (const weight of [...weights].reverse()) await upsertWeight(connection, weight);
-  expect(await listWeights(connection)).toEqual(weights);
+  expect((await loadBodyHistory(connection)).weights).toEqual(weights);
 });
 
 test('the sample data gives a verdict', async () => {

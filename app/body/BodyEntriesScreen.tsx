@@ -2,10 +2,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { AddEntryButton } from '../../components/body/AddEntryButton';
 import { ENTRY_ICONS } from '../../components/body/entryIcons';
 import { EntryRow } from '../../components/body/EntryRow';
 import { EntrySheet } from '../../components/body/EntrySheet';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen, screenStyles } from '../../components/ui/Screen';
@@ -30,15 +30,7 @@ export function BodyEntriesScreen({
     <Screen
       isScrollable={false}
       title={t(`body.entries.titles.${kind}`)}
-      headerAction={
-        <Button
-          variant="tonal"
-          size="small"
-          icon="add"
-          label={t('common.add')}
-          onPress={() => addInput(kind)}
-        />
-      }
+      headerAction={<AddEntryButton label={t('common.add')} onPress={() => addInput(kind)} />}
     >
       {newestFirstEntries ? (
         <FlatList

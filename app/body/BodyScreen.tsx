@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddEntryButton } from '../../components/body/AddEntryButton';
 import { BodyOverview } from '../../components/body/BodyOverview';
 import { EntrySheet } from '../../components/body/EntrySheet';
 import { GuideLinks } from '../../components/body/GuideLinks';
 import { HistoryLinks } from '../../components/body/HistoryLinks';
-import { Button } from '../../components/ui/Button';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -20,13 +20,7 @@ export function BodyScreen(): ReactNode {
       isTab
       title={t('common.tabs.Body')}
       headerAction={
-        <Button
-          variant="tonal"
-          size="small"
-          icon="add"
-          label={t('body.add.weight')}
-          onPress={() => addInput('weight')}
-        />
+        <AddEntryButton label={t('body.add.weight')} onPress={() => addInput('weight')} />
       }
     >
       {body ? (

@@ -58,12 +58,13 @@ export function FigureRow({ summary }: { summary: BodySummary }): ReactNode {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  figure: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  figure: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { HEIGHT_LIMITS_CM } from '../../src/domain/body/bodyLimits';
 import type { HeightEntry } from '../../src/domain/body/bodyRecords';
 import { useBodyFormat } from '../../src/hooks/body/useBodyFormat';
 import { useHeightForm } from '../../src/hooks/body/useHeightForm';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import type { EntryFormProps } from './entryFormProps';
@@ -29,6 +30,7 @@ export function HeightForm({
   onSaved,
 }: EntryFormProps<HeightEntry>): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatHeight } = useBodyFormat();
   const { form, submitForm } = useHeightForm(entry, onSaved);
   const { control } = form;
@@ -43,7 +45,7 @@ export function HeightForm({
   };
   return (
     <>
-      <View style={styles.fields}>
+      <View style={[styles.fields, !isLargeText && styles.row]}>
         {FIELDS_BY_UNIT[heightUnit].map(({ name, labelKey, unit, example }, index) => (
           <Controller
             key={name}
@@ -60,7 +62,7 @@ export function HeightForm({
                 limitTexts={limitTexts}
                 onChangeText={field.onChange}
                 onSubmitEditing={submitForm}
-                containerStyle={styles.field}
+                containerStyle={!isLargeText && styles.rowField}
               />
             )}
           />
@@ -83,6 +85,7 @@ export function HeightForm({
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  rowField: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Sex, ShapeEntry } from '../../src/domain/body/bodyRecords';
 import { SHAPE_BODY_FAT_PERCENTS } from '../../src/domain/body/shapes';
 import { useBodyFormat } from '../../src/hooks/body/useBodyFormat';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, getTint, spacing } from '../../src/theme';
 import { cardStyles } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -24,6 +25,7 @@ interface ShapeGridProps {
 
 export function ShapeGrid({ sex, selectedIndex, lastShape, onSelect }: ShapeGridProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatMetric } = useBodyFormat();
   return (
     <View role="radiogroup" aria-label={t('body.kinds.shape')} style={styles.grid}>
@@ -39,7 +41,12 @@ export function ShapeGrid({ sex, selectedIndex, lastShape, onSelect }: ShapeGrid
             aria-checked={isSelected}
             aria-label={`${t('body.shapes.bodyFat', { percent })}, ${caption}`}
             onPress={() => onSelect(shapeIndex)}
-            style={[cardStyles.card, styles.option, isSelected && styles.selectedOption]}
+            style={[
+              cardStyles.card,
+              styles.option,
+              isLargeText && styles.wideOption,
+              isSelected && styles.selectedOption,
+            ]}
           >
             <ShapePicture sex={sex} shapeIndex={shapeIndex} width="100%" />
             <View style={styles.percentRow}>
@@ -68,6 +75,7 @@ export function ShapeGrid({ sex, selectedIndex, lastShape, onSelect }: ShapeGrid
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   option: { flexBasis: '40%', flexGrow: 1, padding: spacing.md },
+  wideOption: { flexBasis: '100%' },
   selectedOption: { borderColor: colors.primary, backgroundColor: getTint('primary') },
   percentRow: {
     flexDirection: 'row',

@@ -42,19 +42,19 @@ export function SummaryCard({
 
   return (
     <Card style={styles.card}>
-      <View>
-        <View style={styles.headline}>
-          <View accessible style={styles.weight}>
+      <View style={styles.headline}>
+        <View accessible style={styles.weightColumn}>
+          <View style={styles.weight}>
             <Numeral testID="latest-weight" size={52}>
               {formatWeightNumber(weight.kg)}
             </Numeral>
             <Text color="textMuted">{t(`common.units.${unit}`)}</Text>
           </View>
-          {assessment.status === 'verdict' && <VerdictBadge verdict={assessment.verdict} />}
+          <Text variant="caption" color="textMuted">
+            {weightChange ? describeChange(weightChange) : formatRecentDate(weight.date)}
+          </Text>
         </View>
-        <Text variant="caption" color="textMuted">
-          {weightChange ? describeChange(weightChange) : formatRecentDate(weight.date)}
-        </Text>
+        {assessment.status === 'verdict' && <VerdictBadge verdict={assessment.verdict} />}
       </View>
       <AssessmentNote summary={summary} onAddInput={onAddInput} />
       <FigureRow summary={summary} />
@@ -69,8 +69,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    marginBottom: 2,
+    gap: spacing.sm,
   },
+  weightColumn: { flexShrink: 1 },
   weight: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });

@@ -100,3 +100,14 @@ test('ten years of daily weights', async ({ app }) => {
   await body.getOption(t('body.chart.periods.oneMonth')).click();
   await app.captureScreen('body-chart-empty');
 });
+
+test('under 18', async ({ app }) => {
+  const { t } = app;
+  const body = new BodyPage(app);
+  await app.openTab('Body');
+  await body.enterMeasurements('62', '168', 22);
+  await app.getButton(t('body.prompts.missingBirthDate.action')).click();
+  await body.chooseDate('2011-06-01', t('settings.birthDate'));
+  await body.saveSheet();
+  await app.captureScreen('body-minor');
+});

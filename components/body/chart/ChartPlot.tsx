@@ -11,6 +11,7 @@ import { clampToRange } from '../../../src/domain/range';
 import { useBodyFormat } from '../../../src/hooks/body/useBodyFormat';
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import { formatDate } from '../../../src/i18n/formatDate';
+import { useIsLargeText } from '../../../src/hooks/useIsLargeText';
 import { colors, radius, spacing } from '../../../src/theme';
 import { Text } from '../../ui/Text';
 import { STATUS_COLORS } from '../statusColors';
@@ -27,6 +28,7 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** The plot, with a readout of the touched point, or of the latest one. */
 export function ChartPlot({ chart }: { chart: Chart }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
   const { formatMetric } = useBodyFormat();
   const [width, setWidth] = useState(0);
@@ -60,14 +62,14 @@ export function ChartPlot({ chart }: { chart: Chart }): ReactNode {
 
   return (
     <View style={styles.container}>
-      <View testID="chart-readout" accessible style={styles.readout}>
+      <View testID="chart-readout" accessible style={!isLargeText && styles.readoutRow}>
         <Text variant="subheading">{valueText}</Text>
         {band && (
           <Text variant="smallLabel" color={STATUS_COLORS[band.key]}>
             {t(`body.bands.${band.key}`)}
           </Text>
         )}
-        <Text variant="caption" color="textMuted" style={styles.date}>
+        <Text variant="caption" color="textMuted" style={!isLargeText && styles.date}>
           {dateText}
         </Text>
       </View>
@@ -127,7 +129,7 @@ export function ChartPlot({ chart }: { chart: Chart }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
-  readout: {
+  readoutRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { BAND_LABEL_SIZE, type PlotLayout } from '../../../src/domain/body/chart/plotLayout';
 import type { Chart } from '../../../src/domain/body/chart/prepareChart';
 import { toDayNumber, type LocalDate } from '../../../src/domain/localDate';
@@ -70,27 +70,32 @@ export const PlotLabels = memo(function PlotLabels({
   );
 });
 
+type PlotLabelProps = Omit<TextProps, 'style'> & Pick<ViewProps, 'style'>;
+
 /** It scales little, as the plot has a fixed size. The readout above the plot scales fully. */
-function PlotLabel({ style, ...textProps }: TextProps): ReactNode {
+function PlotLabel({ style, ...textProps }: PlotLabelProps): ReactNode {
   return (
-    <Text
-      variant="caption"
-      color="textMuted"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.15}
-      {...textProps}
-      style={[styles.label, style]}
-    />
+    <View style={[styles.label, style]}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        {...textProps}
+        style={styles.text}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
-    fontSize: 12,
-    lineHeight: BAND_LABEL_SIZE.height,
+    height: BAND_LABEL_SIZE.height,
+    justifyContent: 'center',
     pointerEvents: 'none',
   },
+  text: { fontSize: 12 },
   valueLabel: { left: -AXIS_MARGINS.left, width: AXIS_MARGINS.left - spacing.xs },
   timeLabel: { bottom: -AXIS_MARGINS.bottom, width: TIME_LABEL_WIDTH },
 });

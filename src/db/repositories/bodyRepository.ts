@@ -1,61 +1,47 @@
 import type { BodyHistory } from '../../domain/body/bodyHistory';
 import type { HeightEntry, ShapeEntry, WeightEntry } from '../../domain/body/bodyRecords';
 import type { SqlConnection } from '../database';
+import { defineTable, replaceRows, type Table } from './table';
 
-// Oldest first. Of several entries on one date, the one saved last is in force.
-const ENTRY_ORDER = 'ORDER BY date, updated_at, rowid';
+const ENTRY_COLUMNS = { id: 'id', date: 'date', updatedAt: 'updated_at' };
 
-export function listWeights(connection: SqlConnection): Promise<WeightEntry[]> {
+export const WEIGHTS_TABLE = defineTable<WeightEntry>('weights', { ...ENTRY_COLUMNS, kg: 'kg' });
+
+export const HEIGHTS_TABLE = defineTable<HeightEntry>('heights', { ...ENTRY_COLUMNS, cm: 'cm' });
+
+export const SHAPES_TABLE = defineTable<ShapeEntry>('shapes', {
+  ...ENTRY_COLUMNS,
+  sex: 'sex',
+  shapeIndex: 'shape_index',
+  bodyFatPct: 'body_fat_pct',
+});
+
+/** Oldest first. Of several entries on one date, the one saved last is in force. */
+function listRows<Entry>(connection: SqlConnection, table: Table<Entry>): Promise<Entry[]> {
   return connection.getAllAsync(
-    `SELECT id, date, kg, updated_at AS updatedAt FROM weights ${ENTRY_ORDER}`,
-    [],
-  );
-}
-
-export function listHeights(connection: SqlConnection): Promise<HeightEntry[]> {
-  return connection.getAllAsync(
-    `SELECT id, date, cm, updated_at AS updatedAt FROM heights ${ENTRY_ORDER}`,
-    [],
-  );
-}
-
-export function listShapes(connection: SqlConnection): Promise<ShapeEntry[]> {
-  return connection.getAllAsync(
-    `SELECT id, date, sex, shape_index AS shapeIndex, body_fat_pct AS bodyFatPct,
-       updated_at AS updatedAt
-     FROM shapes ${ENTRY_ORDER}`,
+    `SELECT ${table.selectList} FROM ${table.name} ORDER BY date, updated_at, rowid`,
     [],
   );
 }
 
 export async function loadBodyHistory(connection: SqlConnection): Promise<BodyHistory> {
   return {
-    weights: await listWeights(connection),
-    heights: await listHeights(connection),
-    shapes: await listShapes(connection),
+    weights: await listRows(connection, WEIGHTS_TABLE),
+    heights: await listRows(connection, HEIGHTS_TABLE),
+    shapes: await listRows(connection, SHAPES_TABLE),
   };
 }
 
-export async function upsertWeight(connection: SqlConnection, entry: WeightEntry): Promise<void> {
-  await connection.runAsync(
-    'INSERT OR REPLACE INTO weights (id, date, kg, updated_at) VALUES (?, ?, ?, ?)',
-    [entry.id, entry.date, entry.kg, entry.updatedAt],
-  );
+export function upsertWeight(connection: SqlConnection, entry: WeightEntry): Promise<void> {
+  return replaceRows(connection, WEIGHTS_TABLE, [entry]);
 }
 
-export async function upsertHeight(connection: SqlConnection, entry: HeightEntry): Promise<void> {
-  await connection.runAsync(
-    'INSERT OR REPLACE INTO heights (id, date, cm, updated_at) VALUES (?, ?, ?, ?)',
-    [entry.id, entry.date, entry.cm, entry.updatedAt],
-  );
+export function upsertHeight(connection: SqlConnection, entry: HeightEntry): Promise<void> {
+  return replaceRows(connection, HEIGHTS_TABLE, [entry]);
 }
 
-export async function upsertShape(connection: SqlConnection, entry: ShapeEntry): Promise<void> {
-  await connection.runAsync(
-    `INSERT OR REPLACE INTO shapes (id, date, sex, shape_index, body_fat_pct, updated_at)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [entry.id, entry.date, entry.sex, entry.shapeIndex, entry.bodyFatPct, entry.updatedAt],
-  );
+export function upsertShape(connection: SqlConnection, entry: ShapeEntry): Promise<void> {
+  return replaceRows(connection, SHAPES_TABLE, [entry]);
 }
 
 export async function deleteWeight(connection: SqlConnection, id: string): Promise<void> {

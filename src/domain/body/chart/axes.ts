@@ -15,7 +15,9 @@ const VALUE_STEPS = [1, 2, 5, 10, 20, 50, 100, 200, 500];
 const MAXIMUM_VALUE_INTERVAL_COUNT = 5;
 const VALUE_PADDING_FRACTION = 0.12;
 
-const MAXIMUM_WEEKLY_SPAN_DAYS = 60;
+const MAXIMUM_DAY_TICK_SPAN_DAYS = 60;
+/** A fourth Chinese date would not fit on a 320 pt screen. */
+const DAY_TICK_COUNT = 3;
 const MAXIMUM_TIME_TICK_COUNT = 4;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 36, 60, 120, 240, 480];
 const DAYS_PER_MONTH = 30.44;
@@ -36,11 +38,12 @@ export function createValueAxis(values: readonly number[], minimumSpan: number):
 export function createTimeAxis(startDate: LocalDate, endDate: LocalDate): TimeAxis {
   const min = toDayNumber(startDate);
   const max = toDayNumber(endDate);
-  if (max - min <= MAXIMUM_WEEKLY_SPAN_DAYS) {
-    const stepDays = 7 * Math.ceil((max - min) / 7 / (MAXIMUM_TIME_TICK_COUNT + 1));
-    const ticks: LocalDate[] = [];
-    // The offset keeps the outer labels away from the edges of the plot.
-    for (let day = min + 4; day <= max - 3; day += stepDays) ticks.push(fromDayNumber(day));
+  if (max - min <= MAXIMUM_DAY_TICK_SPAN_DAYS) {
+    const stepDays = Math.round((max - min) / DAY_TICK_COUNT);
+    // The half-step offset keeps the outer labels away from the edges of the plot.
+    const ticks = Array.from({ length: DAY_TICK_COUNT }, (_, index) =>
+      fromDayNumber(min + Math.floor((index + 0.5) * stepDays)),
+    );
     return { min, max, tickUnit: 'day', ticks };
   }
 
