@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatPortion, type Dish } from '../../src/domain/guides/dishes';
 import type { Goal } from '../../src/domain/guides/goal';
 import type { Meal } from '../../src/domain/guides/menus';
 import type { UpcomingDay } from '../../src/domain/guides/upcomingDays';
 import { useDayLabel } from '../../src/hooks/guides/useDayLabel';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useLanguage } from '../../src/hooks/useLanguage';
-import { LARGE_FONT_SCALE, spacing } from '../../src/theme';
+import { spacing } from '../../src/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { DayCard } from './DayCard';
@@ -25,7 +26,7 @@ interface MenuDayCardProps {
 export function MenuDayCard({ day, meals, goal, onSelectDish }: MenuDayCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const dayLabel = useDayLabel(day);
   return (
     <DayCard day={day}>
@@ -36,7 +37,7 @@ export function MenuDayCard({ day, meals, goal, onSelectDish }: MenuDayCardProps
         <Touchable
           key={slot}
           onPress={() => onSelectDish(dish)}
-          style={[styles.meal, fontScale < LARGE_FONT_SCALE && styles.mealRow]}
+          style={[styles.meal, !isLargeText && styles.mealRow]}
         >
           <DishImage dishId={dish.id} size={THUMBNAIL_SIZE} />
           <View style={styles.details}>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { UpcomingDay } from '../../src/domain/guides/upcomingDays';
 import type { PlanDay } from '../../src/domain/guides/weekPlans';
 import { useDayLabel } from '../../src/hooks/guides/useDayLabel';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useStartExercises } from '../../src/hooks/useStartExercises';
-import { LARGE_FONT_SCALE, spacing } from '../../src/theme';
+import { spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { DayCard } from './DayCard';
@@ -19,7 +20,7 @@ interface PlanDayCardProps extends Pick<ViewProps, 'onLayout'> {
 export function PlanDayCard({ day, plan, onLayout }: PlanDayCardProps): ReactNode {
   const { t } = useTranslation();
   const { startPlanDay } = useStartExercises();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const dayLabel = useDayLabel(day);
   const focus = t(`guides.week.focuses.${plan.focus}`);
   // A no-break space keeps the number and its unit together when the heading wraps.
@@ -29,7 +30,7 @@ export function PlanDayCard({ day, plan, onLayout }: PlanDayCardProps): ReactNod
 
   return (
     <DayCard day={day} onLayout={onLayout}>
-      <View style={[styles.header, fontScale < LARGE_FONT_SCALE && styles.headerRow]}>
+      <View style={[styles.header, !isLargeText && styles.headerRow]}>
         <View style={styles.titles}>
           <Text variant="overline" color={day.isToday ? 'primary' : 'textMuted'}>
             {dayLabel}

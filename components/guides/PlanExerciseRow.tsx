@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Exercise } from '../../src/domain/exercises/exercise';
 import { estimateMinutes } from '../../src/domain/guides/weekPlans';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { formatVolume } from '../../src/i18n/formatVolume';
 import { spacing } from '../../src/theme';
@@ -20,8 +21,13 @@ interface PlanExerciseRowProps {
 export function PlanExerciseRow({ exercise, onPress }: PlanExerciseRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable accessibilityHint={t('guides.week.loadHint')} onPress={onPress} style={styles.row}>
+    <Touchable
+      accessibilityHint={t('guides.week.loadHint')}
+      onPress={onPress}
+      style={[styles.exercise, !isLargeText && styles.row]}
+    >
       <ExercisePoster exerciseId={exercise.id} size={POSTER_SIZE} />
       <View style={styles.details}>
         <Text variant="label">{exercise.names[language]}</Text>
@@ -37,6 +43,7 @@ export function PlanExerciseRow({ exercise, onPress }: PlanExerciseRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  details: { flex: 1, gap: 2 },
+  exercise: { columnGap: spacing.md, rowGap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  details: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -8,25 +8,25 @@ test('guides with a suggested goal', async ({ app }) => {
   const guides = new GuidesPage(app);
   await app.loadSampleData(1);
   await guides.openGuide('FoodGuide');
-  await guides.captureScreen('food-guide');
+  await app.captureScreen('food-guide');
   await guides.getDay(0).getByRole('button').nth(1).click();
-  await guides.captureScreen('food-dish');
+  await app.captureScreen('food-dish');
   await app.getButton(t('common.close')).click();
   await app.getText(t('guides.food.disclaimer')).scrollIntoViewIfNeeded();
-  await guides.captureScreen('food-guide-end');
+  await app.captureScreen('food-guide-end');
   await guides.goBack();
 
   await guides.openGuide('TrainingWeek');
-  await guides.captureScreen('week-rest-day');
+  await app.captureScreen('week-rest-day');
   await guides.goBack();
   await page.clock.fastForward('24:00:00');
   await guides.openGuide('TrainingWeek');
-  await guides.captureScreen('week-gym');
+  await app.captureScreen('week-gym');
   await guides.getOption(t('guides.goals.loseFat')).click();
   await guides.getOption(t('guides.week.places.home')).click();
-  await guides.captureScreen('week-home');
+  await app.captureScreen('week-home');
   await guides.getDay(3).scrollIntoViewIfNeeded();
-  await guides.captureScreen('week-recovery-day');
+  await app.captureScreen('week-recovery-day');
 });
 
 test('guides without a body result, after a deletion', async ({ app }) => {
@@ -36,7 +36,7 @@ test('guides without a body result, after a deletion', async ({ app }) => {
   await guides.openGuide('FoodGuide');
   await guides.getOption(t('guides.goals.gainWeight')).click();
   await guides.getOption(t('guides.food.cuisines.indonesian')).click();
-  await guides.captureScreen('food-guide-no-result');
+  await app.captureScreen('food-guide-no-result');
   await guides.goBack();
 
   await app.openTab('Exercises');
@@ -45,5 +45,5 @@ test('guides without a body result, after a deletion', async ({ app }) => {
   await gallery.deleteRow(BUNDLED_CATEGORIES_BY_ID.get('cardio')!.names[language]);
   await guides.openGuide('TrainingWeek');
   await app.getText(t('guides.week.disclaimer')).scrollIntoViewIfNeeded();
-  await guides.captureScreen('week-deleted-exercises');
+  await app.captureScreen('week-deleted-exercises');
 });

@@ -28,14 +28,6 @@ export class GuidesPage {
     await expect(this.getDay(0)).toBeVisible();
   }
 
-  /** A browser never finishes loading lazy images far below the viewport, so load them all. */
-  async captureScreen(name: string): Promise<void> {
-    await this.app.page.evaluate(() => {
-      for (const image of document.images) image.loading = 'eager';
-    });
-    await this.app.captureScreen(name);
-  }
-
   async goBack(): Promise<void> {
     await this.app.getButton(this.app.t('common.back')).click();
   }
