@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 /**
@@ -8,6 +8,7 @@ import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPan
  */
 export function Sheet(props: SheetPanelProps): ReactNode {
   const { isVisible } = props;
+  const sheetId = useId();
   // The last visible props keep the content in place while the sheet slides out.
   const [visibleProps, setVisibleProps] = useState<SheetPanelProps | null>(null);
   const [wasVisible, setWasVisible] = useState(false);
@@ -26,9 +27,11 @@ export function Sheet(props: SheetPanelProps): ReactNode {
   }, [isVisible, visibleProps]);
 
   if (!visibleProps) return null;
+  // The portal host renders all open sheets as one list, so each panel needs a key of its own.
+  const key = `${sheetId}-${openingCount}`;
   return (
-    <Portal key={openingCount}>
-      <SheetPanel {...visibleProps} isVisible={isVisible} />
+    <Portal key={key}>
+      <SheetPanel key={key} {...visibleProps} isVisible={isVisible} />
     </Portal>
   );
 }

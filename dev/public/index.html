@@ -29,6 +29,12 @@
       [role='dialog'] > div {
         overflow: clip !important;
       }
+      /* The drag list relies on measureLayout ignoring the scroll offset, as it does on a phone.
+         A browser subtracts the offset of a positioned or transformed scroll view. */
+      [data-testid='editable-list'] {
+        position: static !important;
+        transform: none !important;
+      }
     </style>
   </head>
   <body>
