@@ -2,6 +2,7 @@ import { BUNDLED_CATEGORIES, BUNDLED_EXERCISES } from '../../src/domain/exercise
 import {
   createCategorySchema,
   createExerciseSchema,
+  formatSteps,
   type ExerciseFormValues,
   type FormContext,
 } from '../../src/domain/exercises/catalogForms';
@@ -99,6 +100,16 @@ test('pasted steps lose list markers and empty lines, but not a leading quantity
     '2.5 kg is enough',
     '10 breaths',
   ]);
+});
+
+test('the numbered steps of an unchanged form equal the stored ones', () => {
+  const stepLists = [
+    ['10 breaths, then rest.'],
+    ...BUNDLED_EXERCISES.flatMap(({ steps }) => Object.values(steps)),
+  ];
+  expect(stepLists.map((steps) => parseForm({ steps: formatSteps(steps) }).data?.steps)).toEqual(
+    stepLists,
+  );
 });
 
 test('an exercise may keep its own name', () => {

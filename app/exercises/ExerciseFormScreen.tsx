@@ -14,7 +14,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useExerciseForm } from '../../src/hooks/exercises/useExerciseForm';
 import type { RootStackParamList } from '../../src/routes';
-import { spacing } from '../../src/theme';
+import { LARGE_FONT_SCALE, spacing } from '../../src/theme';
 
 export function ExerciseFormScreen({
   route,
@@ -30,7 +30,12 @@ export function ExerciseFormScreen({
       footer={
         <>
           {hasErrors && (
-            <Text variant="caption" color="danger" isCentered>
+            <Text
+              variant="caption"
+              color="danger"
+              isCentered
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            >
               {t('exercises.form.hasErrors')}
             </Text>
           )}

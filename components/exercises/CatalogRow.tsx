@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { getTint, radius, spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -9,7 +10,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ExercisePoster } from './ExercisePoster';
 
-/** Below this window width, in points at the default text size, Start loses its label. */
+/** Below this window width, in points, Start loses its label. */
 const MIN_WIDTH_FOR_START_LABEL = 370;
 
 interface CatalogRowProps {
@@ -30,8 +31,8 @@ export function CatalogRow({
   onStart,
 }: CatalogRowProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_WIDTH_FOR_START_LABEL;
+  const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().width < MIN_WIDTH_FOR_START_LABEL || isLargeText;
   const startLabel = t('exercises.startNamed', { name });
 
   function renderStartButton(): ReactNode {
@@ -42,7 +43,7 @@ export function CatalogRow({
         color="primary"
         label={startLabel}
         onPress={onStart}
-        style={styles.startIcon}
+        style={[styles.startIcon, isLargeText && styles.stackedStartIcon]}
       />
     ) : (
       <Button
@@ -58,9 +59,9 @@ export function CatalogRow({
 
   return (
     <Card style={styles.row}>
-      <Touchable onPress={onOpen} style={styles.content}>
+      <Touchable onPress={onOpen} style={[styles.content, isLargeText && styles.stackedContent]}>
         <ExercisePoster exerciseId={posterId} size={isCompact ? 60 : 72} />
-        <View style={styles.text}>
+        <View style={!isLargeText && styles.text}>
           <Text variant="label">{name}</Text>
           <Text variant="caption" color="textMuted">
             {caption}
@@ -81,6 +82,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.sm,
   },
+  stackedContent: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.sm },
+  stackedStartIcon: { position: 'absolute', top: spacing.lg, right: spacing.md },
   text: { flex: 1, gap: 2 },
   startIcon: { borderRadius: radius.pill, backgroundColor: getTint('primary') },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 
 interface EditToggleProps {
   isEditing?: boolean;
@@ -12,13 +14,26 @@ interface EditToggleProps {
 /** The Edit and Done button of a header. */
 export function EditToggle({ isEditing = false, onPress }: EditToggleProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const label = t(isEditing ? 'common.done' : 'common.edit');
+  if (isLargeText) {
+    return (
+      <IconButton
+        icon={isEditing ? 'checkmark-circle' : 'create-outline'}
+        iconSize={30}
+        color="primary"
+        label={label}
+        onPress={onPress}
+      />
+    );
+  }
   return isEditing ? (
-    <Button size="small" variant="tonal" label={t('common.done')} onPress={onPress} />
+    <Button size="small" variant="tonal" label={label} onPress={onPress} />
   ) : (
     <Button
       size="small"
       variant="plain"
-      label={t('common.edit')}
+      label={label}
       onPress={onPress}
       style={styles.plainButton}
     />

@@ -7,7 +7,7 @@ import type { Category } from '../../src/domain/exercises/exercise';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { usePlatform } from '../../src/hooks/usePlatform';
 import { useSave } from '../../src/hooks/useSave';
-import { spacing } from '../../src/theme';
+import { LARGE_FONT_SCALE, spacing } from '../../src/theme';
 import { Text } from '../ui/Text';
 import { EditableRow } from './EditableRow';
 
@@ -67,7 +67,12 @@ export function EditableList<Item extends Pick<Category, 'id' | 'names'>>({
 
   return (
     <>
-      <Text variant="caption" color="textMuted" style={styles.hint}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        style={styles.hint}
+      >
         {t('exercises.editing.hint')}
       </Text>
       <DraggableFlatList

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, spacing } from '../../src/theme';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -8,6 +9,9 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ExercisePoster } from './ExercisePoster';
+
+/** Keeps a long word on one line between the two controls on the narrowest phone. */
+const MAX_NAME_SCALE = 1.6;
 
 interface EditableRowProps {
   name: string;
@@ -29,6 +33,7 @@ export function EditableRow({
   onMove,
 }: EditableRowProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={[styles.row, isDragging && styles.draggedRow]}>
       <IconButton
@@ -43,8 +48,8 @@ export function EditableRow({
         onLongPress={onDragStart}
         style={styles.content}
       >
-        <ExercisePoster exerciseId={posterId} size={44} />
-        <Text variant="label" style={styles.name}>
+        {!isLargeText && <ExercisePoster exerciseId={posterId} size={44} />}
+        <Text variant="label" maxFontSizeMultiplier={MAX_NAME_SCALE} style={styles.name}>
           {name}
         </Text>
       </Touchable>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, spacing } from '../../src/theme';
 import { fieldStyles } from '../ui/Field';
 import { Icon } from '../ui/Icon';
@@ -15,6 +16,8 @@ interface SearchBarProps {
 
 export function SearchBar({ query, exerciseCount, onChange }: SearchBarProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const label = t('exercises.search.label');
   const fontStyle = useFontStyle(400);
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -22,8 +25,10 @@ export function SearchBar({ query, exerciseCount, onChange }: SearchBarProps): R
       <Icon name="search" color="textMuted" />
       <TextInput
         role="searchbox"
-        aria-label={t('exercises.search.label')}
-        placeholder={t('exercises.search.placeholder', { count: exerciseCount })}
+        aria-label={label}
+        placeholder={
+          isLargeText ? label : t('exercises.search.placeholder', { count: exerciseCount })
+        }
         value={query}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}

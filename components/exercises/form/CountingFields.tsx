@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COUNT_MODES, type ParameterName } from '../../../src/domain/workout/parameters';
 import type { ExerciseFormControl } from '../../../src/hooks/exercises/useExerciseForm';
-import { LARGE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../../src/theme';
+import { useIsLargeText } from '../../../src/hooks/useIsLargeText';
+import { MIN_TOUCH_SIZE, spacing } from '../../../src/theme';
 import { Field } from '../../ui/Field';
 import { FormTextField } from '../../ui/FormTextField';
 import { Icon } from '../../ui/Icon';
@@ -17,7 +18,7 @@ export function CountingFields({ control }: { control: ExerciseFormControl }): R
   const { t } = useTranslation();
   const countMode = useController({ control, name: 'countMode' }).field;
   const isUnilateral = useController({ control, name: 'isUnilateral' }).field;
-  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const isTimed = countMode.value === 'seconds';
   const secondsUnit = t('exercises.form.secondsUnit');

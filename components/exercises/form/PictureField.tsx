@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDraftPictures } from '../../../src/hooks/exercises/useDraftPictures';
 import type { ExerciseFormControl } from '../../../src/hooks/exercises/useExerciseForm';
+import { useIsLargeText } from '../../../src/hooks/useIsLargeText';
 import { colors, radius, spacing } from '../../../src/theme';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -12,6 +13,7 @@ import { UserPicture } from '../UserPicture';
 
 export function PictureField({ control }: { control: ExerciseFormControl }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { field } = useController({ control, name: 'pictureFileName' });
   const { isPicking, pickPicture } = useDraftPictures();
   const fileName = field.value;
@@ -30,7 +32,7 @@ export function PictureField({ control }: { control: ExerciseFormControl }): Rea
 
   return (
     <Field label={t('exercises.form.picture')}>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.stackedRow]}>
         <View style={styles.preview}>{renderPreview()}</View>
         <View style={styles.buttons}>
           <Button
@@ -58,6 +60,7 @@ export function PictureField({ control }: { control: ExerciseFormControl }): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
   preview: {
     width: 96,
     height: 96,

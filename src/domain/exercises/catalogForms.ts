@@ -127,6 +127,11 @@ function createWholeNumberSchema(
     );
 }
 
+/** Numbers show where one wrapped step ends and the next begins. */
+export function formatSteps(steps: readonly string[]): string {
+  return steps.map((step, index) => `${index + 1}. ${step}`).join('\n');
+}
+
 /** The app numbers the steps, so a typed or pasted list marker is dropped. */
 function parseSteps(text: string): string[] {
   return text

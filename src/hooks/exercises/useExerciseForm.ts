@@ -1,7 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import type { ExerciseDraft } from '../../domain/exercises/catalogEdits';
-import { createExerciseSchema, type ExerciseFormValues } from '../../domain/exercises/catalogForms';
+import {
+  createExerciseSchema,
+  formatSteps,
+  type ExerciseFormValues,
+} from '../../domain/exercises/catalogForms';
 import type { Exercise } from '../../domain/exercises/exercise';
 import type { Language } from '../../domain/language';
 import { DEFAULT_PARAMETERS } from '../../domain/workout/parameters';
@@ -64,7 +68,7 @@ function createFormValues(
   return {
     name: exercise?.names[language] ?? '',
     categoryId: exercise?.categoryId ?? categoryId,
-    steps: exercise?.steps[language].join('\n') ?? '',
+    steps: formatSteps(exercise?.steps[language] ?? []),
     primaryMuscles: exercise?.primaryMuscles ?? [],
     secondaryMuscles: exercise?.secondaryMuscles ?? [],
     equipment: exercise?.equipment ?? [],

@@ -73,7 +73,7 @@ export const exercises = {
     categoryMessage: 'Add the first one, then start it by tap or by name.',
     deletedTitle: 'This was deleted',
   },
-  category: { startAll: 'Start category' },
+  category: { startAll: 'Start all' },
   detail: {
     demonstration: 'Demonstration of {{name}}',
     reps: 'Reps',

@@ -62,17 +62,17 @@ export const exercises: Translation<typeof source> = {
     deleteCategoryMessage_other:
       '{{count}} gerakan di dalamnya ikut terhapus. Set yang sudah kamu lakukan tetap ada di Riwayat.',
     deleteEmptyCategoryMessage: 'Kategori ini tidak berisi gerakan.',
-    restoreHint: 'Item bawaan bisa dipulihkan di Pengaturan.',
+    restoreHint: 'Item bawaan bisa dipulihkan di Setelan.',
     permanentHint: 'Yang kamu tambahkan sendiri tidak bisa dipulihkan.',
   },
   empty: {
     catalogTitle: 'Belum ada kategori',
-    catalogMessage: 'Buat kategorimu sendiri, atau pulihkan gerakan bawaan di Pengaturan.',
+    catalogMessage: 'Buat kategorimu sendiri, atau pulihkan gerakan bawaan di Setelan.',
     categoryTitle: 'Belum ada gerakan',
     categoryMessage: 'Tambahkan yang pertama, lalu mulai dengan mengetuk atau menyebut namanya.',
     deletedTitle: 'Sudah dihapus',
   },
-  category: { startAll: 'Mulai kategori ini' },
+  category: { startAll: 'Mulai semua' },
   detail: {
     demonstration: 'Peragaan {{name}}',
     reps: 'Repetisi',

@@ -71,7 +71,7 @@ export const exercises: Translation<typeof source> = {
     categoryMessage: '添加第一个动作，之后点一下或说出名称就能开始。',
     deletedTitle: '已被删除',
   },
-  category: { startAll: '开始练这个分类' },
+  category: { startAll: '从头开始练' },
   detail: {
     demonstration: '{{name}}动作示范',
     reps: '次数',
