@@ -7,6 +7,7 @@ import type {
   MonthTotals,
   WorkoutWithSets,
 } from '../../src/domain/history/historyPage';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { formatDate } from '../../src/i18n/formatDate';
 import { colors, spacing } from '../../src/theme';
@@ -27,6 +28,7 @@ export function HistoryList({
   footer,
   onEndReached,
 }: HistoryListProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const listRef = useRef<SectionList<WorkoutWithSets, MonthTotals>>(null);
   useScrollToTop(listRef);
   const listSections = useMemo(
@@ -45,7 +47,7 @@ export function HistoryList({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
-      stickySectionHeadersEnabled
+      stickySectionHeadersEnabled={!isLargeText}
       contentContainerStyle={[screenStyles.content, styles.content]}
     />
   );

@@ -5,6 +5,7 @@ import { calculateTotals } from '../../src/domain/history/totals';
 import { getWorkoutName } from '../../src/domain/history/workoutName';
 import { useHistoryFormat } from '../../src/hooks/history/useHistoryFormat';
 import { useAppNavigation } from '../../src/hooks/useAppNavigation';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { formatDate } from '../../src/i18n/formatDate';
 import { formatWorkoutDuration } from '../../src/i18n/formatSet';
 import { colors, spacing } from '../../src/theme';
@@ -19,6 +20,7 @@ export const WorkoutRow = memo(function WorkoutRow({ workout, sets }: WorkoutWit
   const format = useHistoryFormat();
   const { t, language } = format;
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const isActive = workout.status === 'active';
   const name = getWorkoutName(workout, sets, format);
   const { setCount, repCount, durationSec } = calculateTotals(workout, sets);
@@ -37,17 +39,24 @@ export const WorkoutRow = memo(function WorkoutRow({ workout, sets }: WorkoutWit
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
       style={[cardStyles.card, styles.row, isActive && styles.activeRow]}
     >
-      <View style={styles.date}>
-        <Numeral>{Number(workout.localDate.slice(8))}</Numeral>
-        <Text variant="caption" color="textMuted">
-          {formatDate(workout.localDate, 'shortWeekday', language)}
-        </Text>
-      </View>
+      {!isLargeText && (
+        <View style={styles.date}>
+          <Numeral>{Number(workout.localDate.slice(8))}</Numeral>
+          <Text variant="caption" color="textMuted">
+            {formatDate(workout.localDate, 'shortWeekday', language)}
+          </Text>
+        </View>
+      )}
       <View style={styles.text}>
+        {isLargeText && (
+          <Text variant="caption" color="textMuted">
+            {date}
+          </Text>
+        )}
         {status !== null && <Badge label={status} icon="pulse" color="success" />}
         {/* The name of an open workout is unknown until its first set is saved. */}
         {(!isActive || setCount > 0) && (
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={isLargeText ? 4 : 2}>
             {name}
           </Text>
         )}

@@ -6,6 +6,9 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** Lets a long package name wrap after its scope. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 interface LicenceRowProps {
   name: string;
   /** An SPDX expression. */
@@ -20,12 +23,13 @@ export function LicenceRow({ name, licence, text }: LicenceRowProps): ReactNode 
   return (
     <View style={styles.row}>
       <Touchable
+        aria-label={`${name}, ${licence}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
         <View style={styles.title}>
-          <Text variant="label">{name}</Text>
+          <Text variant="label">{name.replace('/', `/${ZERO_WIDTH_SPACE}`)}</Text>
           <Text variant="caption" color="textMuted">
             {licence}
           </Text>

@@ -1,9 +1,8 @@
 import type { BackupSetting, ProgressListener, StoredData } from '../../domain/backup/backupData';
 import type { LocalVersions, RecordVersion } from '../../domain/backup/planImport';
-import type { HeightEntry, ShapeEntry, WeightEntry } from '../../domain/body/bodyRecords';
 import type { SetRecord, Workout } from '../../domain/history/workoutRecords';
 import type { SqlConnection } from '../database';
-import { loadBodyHistory } from './bodyRepository';
+import { HEIGHTS_TABLE, loadBodyHistory, SHAPES_TABLE, WEIGHTS_TABLE } from './bodyRepository';
 import {
   loadCatalogRecords,
   upsertCategoryRecord,
@@ -11,22 +10,12 @@ import {
 } from './catalogRepository';
 import { listSetsOfWorkouts, SETS_TABLE } from './setRepository';
 import { listSettingRecords, upsertSettingRecord } from './settingsRepository';
-import { defineTable, ID_LIST, insertRows, replaceRows, toIdListParameter } from './table';
+import { ID_LIST, insertRows, replaceRows, toIdListParameter } from './table';
 import { findActiveWorkout, WORKOUTS_TABLE } from './workoutRepository';
 
 // Progress is reported after each batch.
 const WORKOUTS_PER_READ = 100;
 const SETS_PER_WRITE = 2000;
-
-const ENTRY_COLUMNS = { id: 'id', date: 'date', updatedAt: 'updated_at' };
-const WEIGHTS_TABLE = defineTable<WeightEntry>('weights', { ...ENTRY_COLUMNS, kg: 'kg' });
-const HEIGHTS_TABLE = defineTable<HeightEntry>('heights', { ...ENTRY_COLUMNS, cm: 'cm' });
-const SHAPES_TABLE = defineTable<ShapeEntry>('shapes', {
-  ...ENTRY_COLUMNS,
-  sex: 'sex',
-  shapeIndex: 'shape_index',
-  bodyFatPct: 'body_fat_pct',
-});
 
 async function listSettings(connection: SqlConnection): Promise<BackupSetting[]> {
   const records = await listSettingRecords(connection);
