@@ -9,7 +9,6 @@ import {
   createDumbbell,
   createJumpRope,
   createKettlebell,
-  createMedicineBall,
   createSharedDumbbell,
 } from './heldEquipment';
 import {
@@ -46,8 +45,6 @@ export function createEquipmentMeshes(
       return createSharedDumbbell(skeleton, equipment.axis);
     case 'kettlebell':
       return createKettlebell(skeleton);
-    case 'medicineBall':
-      return createMedicineBall(skeleton);
     case 'band':
       return createBand(skeleton);
     case 'jumpRope':

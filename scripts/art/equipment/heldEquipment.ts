@@ -17,7 +17,6 @@ import {
 } from './parts';
 
 const OLYMPIC_PLATE_RADIUS = 0.225;
-const MEDICINE_BALL_RADIUS = 0.105;
 const KETTLEBELL = { bellRadius: 0.1, bellOffset: 0.18, handleHalfWidth: 0.095 };
 const BAND_RADIUS = 0.012;
 const ROPE = {
@@ -56,10 +55,6 @@ export function createSharedDumbbell(
     addScaledVector(getMidpoint(skeleton, 'hand', GRIP_POINT), axis, 0.035),
     axis,
   );
-}
-
-export function createMedicineBall(skeleton: PosedSkeleton): ColoredMesh[] {
-  return [createSphere(getMidpoint(skeleton, 'hand', GRIP_POINT), MEDICINE_BALL_RADIUS, WEIGHT)];
 }
 
 export function createKettlebell(skeleton: PosedSkeleton): ColoredMesh[] {

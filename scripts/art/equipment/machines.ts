@@ -120,8 +120,6 @@ function createAttachment(
       return createHandles(skeleton, SIDES, pulley);
     case 'leftAnkle':
       return createAnkleCuff(skeleton, 'left');
-    case 'rightAnkle':
-      return createAnkleCuff(skeleton, 'right');
     case 'rope':
       return createRopeHandle(skeleton, pulley);
     case 'bar':

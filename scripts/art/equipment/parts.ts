@@ -20,7 +20,7 @@ export const PAD_THICKNESS = 0.07;
 /** A cylinder between two distances along an axis. */
 export type Section = readonly [start: number, end: number, radius: number, color: Triple];
 
-export interface Grip {
+interface Grip {
   center: Vector3;
   /** Along the handle, towards the thumb. */
   thumbAxis: Vector3;

@@ -54,7 +54,7 @@ const UPPER_ARM_ROOT_TWIST = 0.5;
 const FOREARM_TWIST = 0.7;
 const THUMB_GRIP_ANGLE = 55;
 
-export interface ArmSolution {
+interface ArmSolution {
   bones: Record<ArmBone, BoneTransform>;
   reachError: number;
 }

@@ -5,7 +5,7 @@ import type { Triple } from '../geometry/math';
 export type FloorPoint = readonly [x: number, z: number];
 
 /** Follows the pose. */
-export type HeldEquipment =
+type HeldEquipment =
   /** Centred on the pose's `barPosition`. The default `plateRadius` of 0.225 rests on the floor. */
   | { type: 'barbell'; plateRadius?: number }
   /** One in each hand, unless `side` selects a hand. The heads have a radius of 0.07. */
@@ -14,7 +14,6 @@ export type HeldEquipment =
   | { type: 'sharedDumbbell'; axis: 'vertical' | 'fingers' }
   /** Held in both hands; the bell continues the line of the fingers. */
   | { type: 'kettlebell' }
-  | { type: 'medicineBall' }
   /** Stretched between the hands. */
   | { type: 'band' }
   /** Passes under the feet at loop fraction `underfootTime`, and `turnCount` times per loop. */
@@ -41,7 +40,7 @@ export interface CableTower {
   type: 'cable';
   pulley: Triple;
   /** 'bar' is centred on the pose's `barPosition`; 'rope' and 'rowHandle' join both hands. */
-  attachment: 'leftHand' | 'rightHand' | 'leftAnkle' | 'rightAnkle' | 'rope' | 'rowHandle' | 'bar';
+  attachment: 'leftHand' | 'rightHand' | 'leftAnkle' | 'rope' | 'rowHandle' | 'bar';
   /** Horizontal distance from `pulley` to the stack. Defaults to 0.14. */
   armLength?: number;
   /** Defaults to 0.5. */
@@ -49,7 +48,7 @@ export interface CableTower {
 }
 
 /** Stands on the floor. Cables, the sled and the roller follow the pose. */
-export type FixedEquipment =
+type FixedEquipment =
   | FlatBench
   | InclineBench
   | CableTower

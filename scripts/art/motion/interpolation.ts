@@ -1,5 +1,4 @@
 // Interpolation of nested numbers between two keyframes.
-import type { Easing } from './motionFormat';
 
 /** The two keyframes around a time, with one neighbour on each side. */
 export type KeyframeWindow<Value> = readonly [
@@ -12,13 +11,6 @@ export type KeyframeWindow<Value> = readonly [
 /** Returns the value of one number at a fixed time. */
 export type Curve = (values: KeyframeWindow<number>) => number;
 
-const EASING_FUNCTIONS: Record<Easing, (fraction: number) => number> = {
-  linear: (fraction) => fraction,
-  easeIn: (fraction) => 1 - Math.cos((fraction * Math.PI) / 2),
-  easeOut: (fraction) => Math.sin((fraction * Math.PI) / 2),
-  easeInOut: (fraction) => (1 - Math.cos(fraction * Math.PI)) / 2,
-};
-
 export function mapWindow<Input, Output>(
   [previous, start, end, next]: KeyframeWindow<Input>,
   convert: (value: Input) => Output,
@@ -27,10 +19,10 @@ export function mapWindow<Input, Output>(
 }
 
 /** Without `easing`, the curve is a monotone cubic, which never overshoots a keyframe. */
-export function createCurve(times: KeyframeWindow<number>, time: number, easing?: Easing): Curve {
+export function createCurve(times: KeyframeWindow<number>, time: number, easing?: 'linear'): Curve {
   const duration = times[2] - times[1];
   const fraction = (time - times[1]) / duration;
-  if (easing) return ([, start, end]) => start + (end - start) * EASING_FUNCTIONS[easing](fraction);
+  if (easing === 'linear') return ([, start, end]) => start + (end - start) * fraction;
   return (values) => {
     const slopes = [0, 1, 2].map((i) => (values[i + 1] - values[i]) / (times[i + 1] - times[i]));
     const startTangent = getMonotoneTangent(slopes[0], slopes[1]) * duration;

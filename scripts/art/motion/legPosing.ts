@@ -30,7 +30,7 @@ const TOE_CONTACT_HEIGHT = 0.1;
 /** Between these foot pitches the toes straighten again, as the instep turns to the floor. */
 const TOE_RELEASE_PITCHES = [130, 100] as const;
 
-export interface LegSolution {
+interface LegSolution {
   bones: Record<LegBone, BoneTransform>;
   reachError: number;
 }
