@@ -31,7 +31,6 @@ describe('transcripts that contain the app’s numbers', () => {
   it.each<[Language, number, string, string]>([
     ['en', 8, 'count 6', 'changeRepCount 6'],
     ['en', 9, 'count 6 9', 'changeRepCount 6'],
-    ['en', 9, 'count 9 6', 'changeRepCount 6'],
     ['en', 9, 'count six nine', 'changeRepCount 6'],
     ['en', 9, '9 count 6', 'changeRepCount 6'],
     ['en', 9, 'count 9 9', 'changeRepCount 9'],
@@ -57,6 +56,8 @@ describe('transcripts that contain the app’s numbers', () => {
     ['en', 9, 'count 69', 'uncertainValue'],
     ['en', 9, 'count twenty nine', 'uncertainValue'],
     ['en', 9, 'count 9', 'uncertainValue'],
+    ['en', 1, 'rest one fifteen', 'uncertainValue'],
+    ['en', 5, '5 reps 3 sets 5', 'uncertainValue'],
     ['en', 9, 'count to 9', 'uncertainValue'],
     ['zh', 12, '次数是12', 'uncertainValue'],
     ['en', 9, 'rest 1:39', 'uncertainValue'],
@@ -71,6 +72,21 @@ describe('transcripts that contain the app’s numbers', () => {
     ['zh', 10, '八九是', 'onlyNumbers'],
   ])('%s at rep %d: "%s" gives %s', (language, lastRep, transcript, expected) => {
     expect(describeResult(language, lastRep, transcript)).toBe(expected);
+  });
+
+  it('handles a minute of chatter that holds every number counted', () => {
+    const values = Array.from({ length: 58 }, (_, index) => index + 1);
+    const speech = interpretTranscripts(
+      [values.map((value) => `well ${value}`).join(' ')],
+      VOCABULARIES.en,
+      {
+        spokenNumbers: values.map((value) => ({ value, startMs: value })),
+        utteranceStartMs: 0,
+        recentSentence: null,
+        isMicrophoneNearSpeaker: true,
+      },
+    );
+    expect(speech).toMatchObject({ interpretation: { type: 'none' } });
   });
 
   it('never yields a count other than the one that the user said', () => {

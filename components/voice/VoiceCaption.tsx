@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Localized } from '../../src/domain/language';
 import { useAppStores } from '../../src/hooks/useAppStores';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { useVoiceStore } from '../../src/hooks/useVoiceStore';
 import type { VoiceFeedback } from '../../src/store/voice/respondToOutcome';
@@ -97,7 +98,7 @@ function ListeningLine({ text, isHearing }: { text: string; isHearing: boolean }
       <Text
         variant="caption"
         color={isHearing ? 'text' : 'textMuted'}
-        numberOfLines={RESERVED_LINE_COUNT}
+        numberOfLines={isHearing ? RESERVED_LINE_COUNT : undefined}
         style={styles.text}
       >
         {text}
@@ -114,6 +115,8 @@ function FeedbackLine({ feedback }: { feedback: VoiceFeedback }): ReactNode {
   // A long refusal takes both lines, since no other part of the screen shows its reason.
   const maxLineLength = SHORTEST_LINE_LENGTHS[useLanguage()];
   const isLongRefusal = !isAccepted && text.length > maxLineLength;
+  const resultLineCount = isLongRefusal ? RESERVED_LINE_COUNT : 1;
+  const isLargeText = useIsLargeText();
   return (
     <>
       <LevelBars isMoving={false} />
@@ -131,7 +134,7 @@ function FeedbackLine({ feedback }: { feedback: VoiceFeedback }): ReactNode {
           />
           <Text
             variant="caption"
-            numberOfLines={isLongRefusal ? RESERVED_LINE_COUNT : 1}
+            numberOfLines={isLargeText ? undefined : resultLineCount}
             style={[styles.text, resultFont]}
           >
             {text}

@@ -66,7 +66,7 @@ export async function startSimulatedPhone({
       addEventListener: (name: string, listener: () => void) => appState.on(name, listener),
     },
   }));
-  const loadAdapter = <Exports>(name: string) =>
+  const loadAdapter = <Exports extends object>(name: string) =>
     jest.requireActual<Exports>(`${PHONE_DIRECTORY}/${name}`);
 
   const { phoneClock } = loadAdapter<typeof ClockModule>('phoneClock');

@@ -1,5 +1,10 @@
 import type { WorkoutCommand } from '../workout/commands';
-import { separateOwnNumbers, type OwnNumberContext, type SeparatedTranscript } from './ownNumbers';
+import {
+  separateOwnNumbers,
+  type OwnNumberContext,
+  type Reading,
+  type SeparatedTranscript,
+} from './ownNumbers';
 import { containsCommandKeyword } from './parser/containsCommandKeyword';
 import type { Vocabulary } from './parser/createVocabulary';
 import { parseCommands } from './parser/parseCommands';
@@ -56,45 +61,62 @@ function interpretTranscript(
 ): HeardSpeech | 'onlyNumbers' | 'sentenceEcho' {
   const { recentSentence, isMicrophoneNearSpeaker } = context;
   const separated = separateOwnNumbers(transcript, vocabulary.language, context);
-  if (separated.hasOnlyNumbers) return 'onlyNumbers';
+  if (!separated) return 'onlyNumbers';
 
-  const { withoutSurplus, withoutOwnNumbers } = separated;
+  const texts = separated.readings.map(({ text }) => text);
   const isEcho = (text: string): boolean =>
     recentSentence !== null && isSentenceEcho(text, recentSentence, vocabulary);
-  if ([transcript, withoutSurplus, withoutOwnNumbers].some(isEcho)) return 'sentenceEcho';
+  if ([transcript, ...texts].some(isEcho)) return 'sentenceEcho';
 
-  const words = splitWords(withoutOwnNumbers).map((word) => word.text);
-  const hasKeyword = containsCommandKeyword(withoutSurplus, vocabulary);
+  const words = splitWords(texts[texts.length - 1]).map((word) => word.text);
+  const hasKeyword = containsCommandKeyword(texts[0], vocabulary);
   const overlapsNumber = context.spokenNumbers.some(
     ({ startMs }) => startMs >= context.utteranceStartMs,
   );
   return {
-    ...selectInterpretation(separated, vocabulary, isMicrophoneNearSpeaker),
+    ...selectReading(separated, vocabulary, isMicrophoneNearSpeaker),
     stableText: words.join(' '),
     hasKeyword,
     canBeOwnNumber: isMicrophoneNearSpeaker && overlapsNumber && words.length === 1 && !hasKeyword,
   };
 }
 
-/** Parses with and without the numbers that can be the app's. A value must not depend on them. */
-function selectInterpretation(
-  { withoutSurplus, withoutOwnNumbers, hasMergedNumber }: SeparatedTranscript,
+/** Parses every reading. A command must not depend on which numbers were the app's. */
+function selectReading(
+  { readings, hasMergedNumber }: SeparatedTranscript,
   vocabulary: Vocabulary,
   isMicrophoneNearSpeaker: boolean,
 ): Pick<HeardSpeech, 'text' | 'interpretation'> {
-  const fullParse = parseText(withoutSurplus, vocabulary);
-  const reducedParse =
-    withoutOwnNumbers === withoutSurplus ? fullParse : parseText(withoutOwnNumbers, vocabulary);
-  const needsOwnNumbers =
-    fullParse.type !== 'none' && JSON.stringify(fullParse) !== JSON.stringify(reducedParse);
-  const text = needsOwnNumbers ? withoutSurplus : withoutOwnNumbers;
-  const interpretation = needsOwnNumbers ? fullParse : reducedParse;
+  const parses = readings
+    .map((reading) => ({ ...reading, interpretation: parseText(reading.text, vocabulary) }))
+    .filter(({ interpretation }) => interpretation.type !== 'none');
+  if (parses.length === 0) return { text: readings[0].text, interpretation: { type: 'none' } };
 
-  const hasValue =
+  // A stray number can also change a parse that has no value. The reduced one is right then.
+  const plausibleParses = parses.filter(
+    ({ isReduced, interpretation }) => isReduced || hasValue(interpretation),
+  );
+  const { text, interpretation } = plausibleParses[0] ?? parses[0];
+  const isCertain =
+    countReduced(parses) === countReduced(readings) &&
+    new Set(plausibleParses.map((parse) => JSON.stringify(parse.interpretation))).size === 1 &&
+    !(hasMergedNumber && hasValue(interpretation));
+  return {
+    text,
+    interpretation:
+      isCertain || !isMicrophoneNearSpeaker ? interpretation : { type: 'uncertainValue' },
+  };
+}
+
+function countReduced(readings: Reading[]): number {
+  return readings.filter(({ isReduced }) => isReduced).length;
+}
+
+function hasValue(interpretation: Interpretation): boolean {
+  return (
     interpretation.type === 'commands' &&
-    interpretation.commands.some((command) => 'value' in command);
-  const isUncertain = isMicrophoneNearSpeaker && hasValue && (needsOwnNumbers || hasMergedNumber);
-  return { text, interpretation: isUncertain ? { type: 'uncertainValue' } : interpretation };
+    interpretation.commands.some((command) => 'value' in command || 'exerciseId' in command)
+  );
 }
 
 function parseText(text: string, vocabulary: Vocabulary): Interpretation {

@@ -16,21 +16,28 @@ export interface OwnNumberContext {
   utteranceStartMs: number;
 }
 
+/** One way to divide a transcript between the user and the app. */
+export interface Reading {
+  /** The user's part. */
+  text: string;
+  /** True when every number of the app that occurs in the transcript is removed. */
+  isReduced: boolean;
+}
+
 export interface SeparatedTranscript {
-  /** Without the app's numbers that stand next to another number. */
-  withoutSurplus: string;
-  /** Without any number that can be the app's. */
-  withoutOwnNumbers: string;
-  hasOnlyNumbers: boolean;
-  /** True when a remaining number can be the user's and the app's run together, as in "69". */
+  /** The first keeps every number that can be the user's. The last is reduced. */
+  readings: Reading[];
+  /** True when a number can be the user's and the app's run together, as in "69". */
   hasMergedNumber: boolean;
 }
 
 interface Span extends NumberSpan {
   /** As transcribed: "130" for "1:30". */
   digits: string;
-  isHomophone: boolean;
 }
+
+/** Bounds the readings of a long transcript. Earlier numbers are always taken as the app's. */
+const MAX_CHOICE_COUNT = 3;
 
 /** Words that recognisers write for a number spoken alone, as in "3 to 1". */
 const HOMOPHONES: Localized<ReadonlyMap<string, number>> = {
@@ -39,94 +46,110 @@ const HOMOPHONES: Localized<ReadonlyMap<string, number>> = {
   zh: new Map(Object.entries({ 衣: 1, 儿: 2, 山: 3, 我: 5, 吧: 8, 就: 9, 酒: 9, 是: 10 })),
 };
 
-/** Tells the numbers that the app spoke apart from those of the user. */
+/** Lists the ways in which `transcript` can contain the app's numbers. Null if it has only numbers. */
 export function separateOwnNumbers(
   transcript: string,
   language: Language,
   { spokenNumbers, utteranceStartMs }: OwnNumberContext,
-): SeparatedTranscript {
+): SeparatedTranscript | null {
   const spokenValues = spokenNumbers.map(({ value }) => value);
-  const earlierCount = spokenNumbers.filter(({ startMs }) => startMs < utteranceStartMs).length;
-  const spans = findSpans(transcript, language, spokenValues);
-  const runs = groupAdjacentSpans(transcript, spans);
-  const startsWithNumber = spans.length > 0 && !hasWords(transcript.slice(0, spans[0].startIndex));
-  const leading = classifyLeadingRun(
-    startsWithNumber && spokenValues.length > 0 ? runs[0] : [],
-    spokenValues.slice(Math.max(0, earlierCount - 1)),
-    language,
-  );
-
-  // Each number that overlapped the user's words explains one occurrence.
-  const ownSpans = new Set(leading.ownSpans);
-  const unheardValues: number[] = [];
-  for (const value of spokenValues.slice(earlierCount)) {
-    if (leading.ownSpans.some((span) => span.value === value)) continue;
-    const span = spans.find((candidate) => candidate.value === value && !ownSpans.has(candidate));
-    if (span) ownSpans.add(span);
-    else unheardValues.push(value);
-  }
-
-  const endsWithUnheardValue = (span: Span): boolean =>
-    !ownSpans.has(span) && unheardValues.some((value) => canEndWith(span, value, language));
-  const surplusSpans = runs.flatMap((run) => findSurplusSpans(run, ownSpans));
-  return {
-    withoutSurplus: removeSpans(transcript, surplusSpans),
-    withoutOwnNumbers: removeSpans(transcript, [...ownSpans]),
-    hasOnlyNumbers: !hasWords(removeSpans(transcript, spans)),
-    hasMergedNumber: leading.hasMergedNumber || spans.some(endsWithUnheardValue),
-  };
-}
-
-/**
- * A growing transcript starts with every number counted so far. Only the last number of that run
- * can be the user's, as in "7 8 3 sets". `latestValues` are those that can directly precede it.
- */
-function classifyLeadingRun(
-  run: Span[],
-  latestValues: number[],
-  language: Language,
-): { ownSpans: Span[]; hasMergedNumber: boolean } {
-  const lastSpan = run[run.length - 1];
-  if (run.length === 0 || latestValues.some((value) => canEndWith(lastSpan, value, language))) {
-    return { ownSpans: run, hasMergedNumber: false };
-  }
-  const unheardValues = latestValues.filter((value) => !run.some((span) => span.value === value));
-  return {
-    ownSpans: run.slice(0, -1),
-    hasMergedNumber: unheardValues.some((value) => canStartWith(lastSpan, value)),
-  };
-}
-
-/** A run without a number of the user keeps its last one, which both may have said. */
-function findSurplusSpans(run: Span[], ownSpans: ReadonlySet<Span>): Span[] {
-  const ownMembers = run.filter((span) => ownSpans.has(span));
-  const hasUserNumber = run.some((span) => !ownSpans.has(span) && !span.isHomophone);
-  return hasUserNumber ? ownMembers : ownMembers.slice(0, -1);
-}
-
-function findSpans(transcript: string, language: Language, spokenValues: number[]): Span[] {
-  const spans = findNumbers(transcript, language).map((span): Span => {
-    const text = transcript.slice(span.startIndex, span.endIndex);
-    const digitText = /^[\d.,:]+$/.test(text) ? text : String(span.value);
-    return { ...span, digits: digitText.replace(/\D/g, ''), isHomophone: false };
-  });
-  for (const { text, startIndex, endIndex } of splitWords(transcript)) {
+  const spans = findSpans(transcript, language);
+  const firstWord = splitWords(removeRanges(transcript, spans)).find(({ text }) => {
     const value = HOMOPHONES[language].get(text);
-    if (value === undefined || !spokenValues.includes(value)) continue;
-    spans.push({ value, startIndex, endIndex, digits: String(value), isHomophone: true });
-  }
-  return spans.sort((first, second) => first.startIndex - second.startIndex);
+    return value === undefined || !spokenValues.includes(value);
+  });
+  if (!firstWord) return null;
+
+  // A growing transcript starts with every number counted so far. Only the last of them can be the
+  // user's, as in "7 8 3 sets".
+  const leadingSpans =
+    spokenValues.length > 0 ? spans.filter((span) => span.endIndex <= firstWord.startIndex) : [];
+  const countedSpans = leadingSpans.slice(0, -1);
+  const otherSpans = spans.slice(countedSpans.length);
+  const countedRange = {
+    startIndex: 0,
+    endIndex: countedSpans.length > 0 ? otherSpans[0].startIndex : 0,
+  };
+
+  // A value can occur twice in the count: the countdown ends with 1, and the first rep follows.
+  const isUnexplained = (value: number): boolean =>
+    value === leadingSpans[leadingSpans.length - 1]?.value ||
+    !countedSpans.slice(-MAX_CHOICE_COUNT).some((span) => span.value === value);
+  const earlierCount = spokenNumbers.filter(({ startMs }) => startMs < utteranceStartMs).length;
+  const { choices, hasMergedNumber } = matchSpokenValues(otherSpans, language, {
+    startsWithNumber: leadingSpans.length > 0,
+    overlappingValues: spokenValues.slice(earlierCount).filter(isUnexplained),
+    latestValues: spokenValues.slice(Math.max(0, earlierCount - 1)).filter(isUnexplained),
+  });
+
+  const readings = listSelections(choices).map((selection) => ({
+    text: tidyText(removeRanges(transcript, [countedRange, ...selection])),
+    isReduced: selection.length === choices.length,
+  }));
+  return { readings, hasMergedNumber };
 }
 
-function groupAdjacentSpans(transcript: string, spans: Span[]): Span[][] {
-  const runs: Span[][] = [];
-  spans.forEach((span, index) => {
-    const isAdjacent =
-      index > 0 && !hasWords(transcript.slice(spans[index - 1].endIndex, span.startIndex));
-    if (isAdjacent) runs[runs.length - 1].push(span);
-    else runs.push([span]);
-  });
-  return runs;
+interface SpokenValues {
+  startsWithNumber: boolean;
+  /** Spoken during the user's words. Each can explain one occurrence, anywhere. */
+  overlappingValues: number[];
+  /** Those and the one before, which can only precede the user's words. */
+  latestValues: number[];
+}
+
+/** Each choice holds the spans of which one can be a certain number of the app. */
+function matchSpokenValues(
+  spans: Span[],
+  language: Language,
+  { startsWithNumber, overlappingValues, latestValues }: SpokenValues,
+): { choices: Span[][]; hasMergedNumber: boolean } {
+  const findOccurrences = (value: number): Span[] => spans.filter((span) => span.value === value);
+  const choices = overlappingValues.map(findOccurrences).filter(({ length }) => length > 0);
+  const unheardValues = overlappingValues.filter((value) => findOccurrences(value).length === 0);
+  let hasMergedNumber = spans
+    .slice(startsWithNumber ? 1 : 0)
+    .some((span) => unheardValues.some((value) => canEndWith(span, value, language)));
+
+  const [firstSpan] = spans;
+  if (startsWithNumber && !overlappingValues.includes(firstSpan.value)) {
+    if (latestValues.some((value) => canEndWith(firstSpan, value, language)))
+      choices.push([firstSpan]);
+    else hasMergedNumber ||= latestValues.some((value) => canStartWith(firstSpan, value));
+  }
+  return { choices, hasMergedNumber };
+}
+
+/** Lists the ways to pick at most one span from each choice, from the fewest to the most. */
+function listSelections(choices: Span[][]): Span[][] {
+  const fixedSpans = choices.slice(0, -MAX_CHOICE_COUNT).map(([span]) => span);
+  return choices
+    .slice(-MAX_CHOICE_COUNT)
+    .reduce<Span[][]>(
+      (selections, occurrences) =>
+        selections.flatMap((selection) => [
+          selection,
+          ...occurrences.slice(-MAX_CHOICE_COUNT).map((span) => [...selection, span]),
+        ]),
+      [fixedSpans],
+    );
+}
+
+function findSpans(transcript: string, language: Language): Span[] {
+  const spans = findNumbers(transcript, language);
+  // `findNumbers` skips a number that begins a fixed phrase, but a digit there can be the app's.
+  for (const { text, startIndex, endIndex } of splitWords(transcript)) {
+    const isListed = spans.some(
+      (span) => span.startIndex <= startIndex && startIndex < span.endIndex,
+    );
+    if (/^\d+$/.test(text) && !isListed) spans.push({ value: Number(text), startIndex, endIndex });
+  }
+  return spans
+    .sort((first, second) => first.startIndex - second.startIndex)
+    .map((span) => {
+      const text = transcript.slice(span.startIndex, span.endIndex);
+      const digitText = /^[\d.,:]+$/.test(text) ? text : String(span.value);
+      return { ...span, digits: digitText.replace(/\D/g, '') };
+    });
 }
 
 function canEndWith(span: Span, spokenValue: number, language: Language): boolean {
@@ -144,17 +167,18 @@ function canStartWith(span: Span, spokenValue: number): boolean {
   return isSameDecade || span.digits.startsWith(String(spokenValue));
 }
 
-function hasWords(text: string): boolean {
-  return splitWords(text).length > 0;
+/** Replaces the ranges with spaces, so that every other offset stays valid. */
+function removeRanges(transcript: string, ranges: Omit<NumberSpan, 'value'>[]): string {
+  return ranges.reduce(
+    (text, { startIndex, endIndex }) =>
+      text.slice(0, startIndex).padEnd(endIndex) + text.slice(endIndex),
+    transcript,
+  );
 }
 
-function removeSpans(transcript: string, spans: Span[]): string {
-  return [...spans]
-    .sort((first, second) => second.startIndex - first.startIndex)
-    .reduce(
-      (text, span) => `${text.slice(0, span.startIndex)} ${text.slice(span.endIndex)}`,
-      transcript,
-    )
+function tidyText(text: string): string {
+  return text
+    .replace(/^[\s,.，。、-]+/, '')
     .replace(/\s+/g, ' ')
-    .replace(/^[\s,.，。、-]+|\s+$/g, '');
+    .trimEnd();
 }
