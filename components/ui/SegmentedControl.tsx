@@ -47,7 +47,12 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', backgroundColor: colors.raised, borderRadius: radius.control },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    backgroundColor: colors.raised,
+    borderRadius: radius.control,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
