@@ -29,7 +29,12 @@ export function ScreenHeader({ title, isTab = false, headerAction }: ScreenHeade
       )}
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant={isTab ? 'title' : 'heading'} maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant={isTab ? 'title' : 'heading'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
         )}

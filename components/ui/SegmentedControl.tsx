@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,8 +23,13 @@ export function SegmentedControl<Value extends string | number>({
   getOptionLabel,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrappedTrack]}
+    >
       {options.map((option) => {
         const isSelected = option === value;
         return (
@@ -49,10 +55,11 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     backgroundColor: colors.raised,
     borderRadius: radius.control,
   },
+  wrappedTrack: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, spacing } from '../../src/theme';
 import { Card } from './Card';
 import { Numeral } from './Numeral';
@@ -12,10 +13,15 @@ export interface Stat {
 
 /** A card of figures side by side. */
 export function StatRow({ stats }: { stats: readonly Stat[] }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.row}>
       {stats.map(({ label, value }, index) => (
-        <View key={label} accessible style={[styles.stat, index > 0 && styles.divider]}>
+        <View
+          key={label}
+          accessible
+          style={[styles.stat, isLargeText ? styles.halfWidth : index > 0 && styles.divider]}
+        >
           <Numeral numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Numeral>
@@ -29,7 +35,14 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: spacing.md },
-  stat: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
+  stat: { flexGrow: 1, flexBasis: 0, alignItems: 'center', paddingHorizontal: spacing.xs },
+  halfWidth: { flexBasis: '50%' },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });

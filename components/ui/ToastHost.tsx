@@ -4,6 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useAppStores } from '../../src/hooks/useAppStores';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, radius, spacing } from '../../src/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -18,6 +19,7 @@ const TONE_ICONS = {
 /** Shows the toast at the top, clear of the keyboard and the workout controls. */
 export function ToastHost(): ReactNode {
   const { toast, hideToast } = useStore(useAppStores().toastStore);
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -34,7 +36,7 @@ export function ToastHost(): ReactNode {
       style={[styles.toast, { top: insets.top + spacing.sm }, !action && styles.passive]}
     >
       <Icon {...TONE_ICONS[toast.tone]} size={22} />
-      <View style={styles.message}>
+      <View style={[styles.message, isLargeText && styles.fullWidthMessage]}>
         <Text>{toast.message}</Text>
       </View>
       {action && (
@@ -58,8 +60,10 @@ const styles = StyleSheet.create({
     left: spacing.md,
     right: spacing.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     backgroundColor: colors.raised,
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
   },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flexGrow: 1, flexBasis: 0, paddingVertical: 14 },
+  fullWidthMessage: { flexBasis: '80%' },
 });
