@@ -1,6 +1,6 @@
 import type { WorkoutCommand } from '../../workout/commands';
 import { PARAMETER_LIMITS } from '../../workout/parameters';
-import type { RuleOutput } from './grammars/rules';
+import type { RuleOutput } from './grammars/rule';
 import type { Segment } from './matchRules';
 import type { Word } from './splitWords';
 import type { Token, TokenKind } from './token';
@@ -58,12 +58,13 @@ function replaceLastValue(drafts: Draft[], replacement: Token): void {
 /** Adds the drafts of one rule. `marker` is the negation or correction that precedes it. */
 function addDrafts(drafts: Draft[], newDrafts: Draft[], marker: TokenKind | null): void {
   const [{ type, argument }] = newDrafts;
+  if (marker === 'negation') return;
   if (type === 'replaceValue') {
     if (argument) replaceLastValue(drafts, argument);
     return;
   }
-  const isRepeated = drafts.some((draft) => newDrafts.some(({ type }) => type === draft.type));
-  if (marker === 'negation' || (marker === 'denial' && !(isRepeated && argument))) return;
+  const isRepeated = drafts.some((draft) => newDrafts.some((other) => other.type === draft.type));
+  if (marker === 'denial' && !(isRepeated && argument)) return;
   if (marker && !isRepeated) drafts.pop();
 
   for (const newDraft of newDrafts) {
@@ -73,27 +74,44 @@ function addDrafts(drafts: Draft[], newDrafts: Draft[], marker: TokenKind | null
   }
 }
 
+function readMarker({ kind, nextIndex }: Token, words: readonly Word[]): TokenKind | null {
+  if (!MARKER_KINDS.includes(kind)) return null;
+  // "no, stop" is not "no stop".
+  const isOwnClause = words[nextIndex - 1].isBeforePunctuation && nextIndex < words.length;
+  return isOwnClause ? 'correction' : kind;
+}
+
 function collectDrafts(segments: readonly Segment[], words: readonly Word[]): Draft[] {
   const drafts: Draft[] = [];
   let marker: TokenKind | null = null;
   segments.forEach((segment, index) => {
-    const [{ kind, nextIndex }] = segment.tokens;
-    if (segment.rule) {
-      // In "don't go faster", "go" must not use up the negation.
-      if (segment.rule.isWeak && segments.slice(index + 1).some(({ rule }) => rule)) return;
-      addDrafts(drafts, createDrafts(segment), marker);
-      marker = null;
-    } else if (MARKER_KINDS.includes(kind)) {
-      // "no, stop" is not "no stop".
-      const isOwnClause = words[nextIndex - 1].isBeforePunctuation && nextIndex < words.length;
-      marker = isOwnClause ? 'correction' : kind;
-    } else if (kind === 'number' && marker === 'negation') {
-      marker = null;
-    }
+    const { rule, tokens } = segment;
+    if (!rule || rule.outputs[0] === 'replaceValue')
+      marker = readMarker(tokens[0], words) ?? marker;
+    // Before another command, as in "don't go faster", a weak one is only a filler.
+    if (!rule || (rule.isWeak && segments.slice(index + 1).some((other) => other.rule))) return;
+    addDrafts(drafts, createDrafts(segment), marker);
+    marker = null;
   });
   // A final "never mind" or "not yet" withdraws the last command. A final "sorry" does not.
-  if (marker !== null && marker !== 'correction') drafts.pop();
+  if (marker === 'negation' || marker === 'cancellation') drafts.pop();
   return drafts;
+}
+
+/** A weak command counts alone and outside a sentence, or as "go" or "wait" after settings. */
+function removeInvalidWeakDraft(drafts: Draft[], segments: readonly Segment[]): Draft[] {
+  const strongDrafts = drafts.filter(({ isWeak }) => !isWeak);
+  const countKind = (kind: TokenKind): number =>
+    segments.filter(({ tokens }) => tokens[0].kind === kind).length;
+  // A pause is harmless to undo, and often comes with a reason.
+  const maxFillerCount = countKind('weakPause') > 0 ? 1 + 3 * countKind('remark') : 0;
+  const isValid =
+    strongDrafts.length === 0
+      ? countKind('filler') <= maxFillerCount
+      : drafts.every(({ type, argument, isWeak }) =>
+          isWeak ? type === 'startCounting' || type === 'pauseCounting' : argument,
+        );
+  return isValid ? drafts : strongDrafts;
 }
 
 function createCommand({ type, argument }: Draft): WorkoutCommand[] {
@@ -119,14 +137,7 @@ function createCommand({ type, argument }: Draft): WorkoutCommand[] {
 
 /** Turns matched rules into commands, applying negation, self-correction and repetition. */
 export function buildCommands(segments: readonly Segment[], words: readonly Word[]): ParseResult {
-  const allDrafts = collectDrafts(segments, words);
-  const strongDrafts = allDrafts.filter(({ isWeak }) => !isWeak);
-  const areWeakDraftsValid =
-    strongDrafts.length > 0
-      ? strongDrafts.every(({ argument }) => argument)
-      : segments.every(({ rule, tokens }) => rule || tokens[0].kind !== 'filler');
-  const drafts = areWeakDraftsValid ? allDrafts : strongDrafts;
-
+  const drafts = removeInvalidWeakDraft(collectDrafts(segments, words), segments);
   const exerciseIds = drafts.find(({ type }) => type === 'loadExercise')?.argument?.exerciseIds;
   return exerciseIds && exerciseIds.length > 1
     ? { commands: [], ambiguousExerciseIds: [exerciseIds[0], exerciseIds[1]] }

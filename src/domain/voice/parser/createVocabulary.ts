@@ -4,7 +4,9 @@ import type { Lexicon } from './lexicon';
 import { getLexicon } from './lexicon';
 import { readNumber } from './numbers/readNumber';
 import type { PhraseIndex } from './phraseIndex';
-import { addPhrase, createPhraseIndex } from './phraseIndex';
+import { addPhrase, appendValue, createPhraseIndex } from './phraseIndex';
+import type { RuleNode } from './ruleTrie';
+import { getRuleTrie } from './ruleTrie';
 import { splitWords } from './splitWords';
 import { stemWords } from './stemWords';
 
@@ -24,6 +26,7 @@ export interface NameEntry {
 export interface Vocabulary {
   language: Language;
   lexicon: Lexicon;
+  ruleTrie: RuleNode;
   /** The name of each exercise in `language`, in catalog order. */
   namesById: ReadonlyMap<string, string>;
   exactNameIndex: PhraseIndex<NameEntry>;
@@ -35,19 +38,13 @@ export interface Vocabulary {
 /** A 32-bit hash of the set of characters. One edit changes at most two bits. */
 export function getCharacterMask(text: string): number {
   let mask = 0;
-  for (let index = 0; index < text.length; index++) mask |= 1 << text.charCodeAt(index) % 32;
+  for (let index = 0; index < text.length; index++) mask |= 1 << (text.charCodeAt(index) % 32);
   return mask;
 }
 
 function listNamesByRank({ names, aliases }: NamedExercise, language: Language): string[][] {
   const ownNames = [[names[language]], aliases[language]];
   return language === 'en' ? ownNames : [...ownNames, [names.en], aliases.en];
-}
-
-function appendEntry<Key>(entriesByKey: Map<Key, NameEntry[]>, key: Key, entry: NameEntry): void {
-  const entries = entriesByKey.get(key);
-  if (entries) entries.push(entry);
-  else entriesByKey.set(key, [entry]);
 }
 
 /** Call it again when the language or the catalog changes. */
@@ -70,8 +67,8 @@ export function createVocabulary(
     const entry = { exerciseId, rank, stems, stemKey, characterMask: getCharacterMask(stemKey) };
     addPhrase(exactNameIndex, words.map(({ text }) => text).join(''), entry);
     addPhrase(stemmedNameIndex, stemKey, entry);
-    appendEntry(entriesByKeyLength, stemKey.length, entry);
-    for (const stem of new Set(stems)) appendEntry(entriesByStem, stem, entry);
+    appendValue(entriesByKeyLength, stemKey.length, entry);
+    for (const stem of new Set(stems)) appendValue(entriesByStem, stem, entry);
   }
 
   for (const exercise of exercises) {
@@ -82,6 +79,7 @@ export function createVocabulary(
   return {
     language,
     lexicon,
+    ruleTrie: getRuleTrie(),
     namesById: new Map(exercises.map(({ id, names }) => [id, names[language]])),
     exactNameIndex,
     stemmedNameIndex,

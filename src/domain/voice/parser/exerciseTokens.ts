@@ -73,7 +73,8 @@ function findMisspelledName(key: string, nextIndex: number, vocabulary: Vocabula
   }
   if (bestEntries.length === 0) return null;
   const cost = MISSPELLED_NAME_COST + bestDistance;
-  return { kind: 'exerciseName', nextIndex, cost, exerciseIds: listExerciseIds(bestEntries) };
+  const exerciseIds = listExerciseIds(bestEntries);
+  return { kind: 'exerciseName', nextIndex, cost, isApproximate: true, exerciseIds };
 }
 
 /** Finds the names that contain all of `stems`, in any order. */
@@ -89,9 +90,11 @@ function findPartialName(stems: string[], nextIndex: number, vocabulary: Vocabul
   // A shared last word, such as "press", names a family of exercises. "side" names none.
   const isFamilyName =
     listExerciseIds(entries.filter(({ stemKey }) => stemKey.endsWith(key))).length > 2;
-  const isSpecific = stems.length >= (isHanText(key) ? 4 : 2) && getMaxDistance(key) > 0;
+  const isSpecific = isHanText(key)
+    ? new Set(stems).size >= 4
+    : new Set(stems.filter((stem) => stem.length > 2)).size >= 2;
   const kind = isFamilyName || isSpecific ? 'exerciseName' : 'uncertainName';
-  return { kind, nextIndex, cost: PARTIAL_NAME_COST, exerciseIds };
+  return { kind, nextIndex, cost: PARTIAL_NAME_COST, isApproximate: true, exerciseIds };
 }
 
 /**

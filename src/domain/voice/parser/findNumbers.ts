@@ -2,7 +2,7 @@ import type { Language } from '../../language';
 import { getLexicon } from './lexicon';
 import { readClockTime, readNumber } from './numbers/readNumber';
 import { visitPhrases } from './phraseIndex';
-import { splitWords } from './splitWords';
+import { isHanText, splitWords } from './splitWords';
 
 export interface NumberSpan {
   value: number;
@@ -27,7 +27,7 @@ export function findNumbers(transcript: string, language: Language): NumberSpan[
       phraseEndIndex = nextIndex;
     });
     const number = readClockTime(words, index) ?? readNumber(words, index, grammar.numbers);
-    if (number && number.nextIndex >= phraseEndIndex) {
+    if (number && (number.nextIndex >= phraseEndIndex || !isHanText(texts[index]))) {
       const { endIndex } = words[number.nextIndex - 1];
       spans.push({ value: number.value, startIndex: words[index].startIndex, endIndex });
     }

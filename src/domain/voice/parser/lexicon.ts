@@ -13,35 +13,51 @@ const GRAMMARS: Localized<Grammar> = {
   zh: CHINESE_GRAMMAR,
 };
 
+/** "bukan" is not "bu" with the suffix "-kan". */
+const MIN_BASE_WORD_LENGTH = 3;
+
+interface PhraseMeaning {
+  kind: PhraseKind;
+  isApproximate: boolean;
+}
+
 /** A grammar, indexed for lookup. */
 export interface Lexicon {
   grammar: Grammar;
-  phraseIndex: PhraseIndex<PhraseKind>;
+  phraseIndex: PhraseIndex<PhraseMeaning>;
   phraseWords: ReadonlySet<string>;
   numberHomophones: ReadonlyMap<string, number>;
-  /** Maps a misheard word to its spelling in exercise names. */
-  nameSpellings: ReadonlyMap<string, string>;
+  /** Maps a misheard word to its spelling in phrases and exercise names. */
+  correctSpellings: ReadonlyMap<string, string>;
 }
 
 function createLexicon(grammar: Grammar): Lexicon {
-  const phraseIndex = createPhraseIndex<PhraseKind>();
+  const phraseIndex = createPhraseIndex<PhraseMeaning>();
   const phraseWords = new Set<string>();
-  for (const kind of Object.keys(grammar.phrases) as PhraseKind[]) {
-    for (const phrase of expandPhrases(grammar.phrases[kind])) {
-      const texts = phrase.replace(/'/g, '').split(' ');
-      addPhrase(phraseIndex, texts.join(''), kind);
-      for (const text of texts) phraseWords.add(text);
+
+  function addPhrases(phraseLists: Grammar['misheardPhrases'], isApproximate: boolean): void {
+    for (const [kind, phraseList] of Object.entries(phraseLists)) {
+      const meaning = { kind: kind as PhraseKind, isApproximate };
+      for (const phrase of expandPhrases(phraseList)) {
+        const texts = phrase.replace(/'/g, '').split(' ');
+        addPhrase(phraseIndex, texts.join(''), meaning);
+        for (const text of texts) phraseWords.add(text);
+      }
     }
   }
-  const nameSpellings = Object.entries(grammar.nameHomophones).flatMap(([spelling, homophones]) =>
-    homophones.split(' ').map((homophone) => [homophone, spelling] as const),
+
+  addPhrases(grammar.phrases, false);
+  addPhrases(grammar.misheardPhrases, true);
+  const correctSpellings = Object.entries(grammar.wordHomophones).flatMap(
+    ([spelling, homophones]) =>
+      homophones.split(' ').map((homophone) => [homophone, spelling] as const),
   );
   return {
     grammar,
     phraseIndex,
     phraseWords,
     numberHomophones: new Map(Object.entries(grammar.numberHomophones)),
-    nameSpellings: new Map(nameSpellings),
+    correctSpellings: new Map(correctSpellings),
   };
 }
 
@@ -51,12 +67,13 @@ export function getLexicon(language: Language): Lexicon {
   return (lexicons[language] ??= createLexicon(GRAMMARS[language]));
 }
 
-/** Returns the form of `text` that the phrases use, or `text` if they have none. */
-export function removeAffixes(text: string, lexicon: Lexicon): string {
+/** Removes affixes from `text` until a phrase contains it. Returns `text` if none ever does. */
+export function removeAffixes(text: string, { grammar, phraseWords }: Lexicon): string {
   let baseText = text;
-  for (const affix of lexicon.grammar.affixes) {
-    if (lexicon.phraseWords.has(baseText)) return baseText;
+  for (const affix of grammar.affixes) {
     baseText = baseText.replace(affix, '');
+    const isShortened = baseText !== text && baseText.length >= MIN_BASE_WORD_LENGTH;
+    if (isShortened && phraseWords.has(baseText)) return baseText;
   }
-  return lexicon.phraseWords.has(baseText) ? baseText : text;
+  return text;
 }

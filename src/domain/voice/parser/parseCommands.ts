@@ -4,17 +4,16 @@ import type { Vocabulary } from './createVocabulary';
 import { addApproximateNameTokens } from './exerciseTokens';
 import { isAddressedToApp } from './isAddressedToApp';
 import type { Segment } from './matchRules';
-import { matchRules, SKIP_COSTS } from './matchRules';
+import { isUnexplained, matchRules } from './matchRules';
 import { MAX_TRANSCRIPT_LENGTH, splitWords } from './splitWords';
 import { tokenize } from './tokenize';
 
 const MAX_WORD_COUNT = 64;
 
-/** Returns the indexes of the first and the last word that the parse does not explain. */
+/** Returns the first and last index of the unexplained words, which may be an exercise name. */
 function findUnexplainedRange(segments: readonly Segment[]): [number, number] | null {
-  const indexes = segments
-    .filter(({ rule, tokens: [{ kind }] }) => !rule && (kind === 'unknown' || !SKIP_COSTS.has(kind)))
-    .map(({ tokens }) => tokens[0].nextIndex - 1);
+  if (segments.some(({ tokens }) => tokens[0].kind === 'unrelated')) return null;
+  const indexes = segments.filter(isUnexplained).map(({ tokens }) => tokens[0].nextIndex - 1);
   return indexes.length > 0 ? [indexes[0], indexes[indexes.length - 1]] : null;
 }
 
@@ -27,11 +26,11 @@ export function parseCommands(transcript: string, vocabulary: Vocabulary): Parse
   if (words.length > MAX_WORD_COUNT) return { commands: [], ambiguousExerciseIds: null };
 
   const { lattice, stems } = tokenize(words, vocabulary);
-  let segments = matchRules(lattice, words);
+  let segments = matchRules(lattice, words, vocabulary.ruleTrie);
   const unexplainedRange = findUnexplainedRange(segments);
   if (unexplainedRange) {
     addApproximateNameTokens(lattice, stems, unexplainedRange, vocabulary);
-    segments = matchRules(lattice, words);
+    segments = matchRules(lattice, words, vocabulary.ruleTrie);
   }
   return buildCommands(isAddressedToApp(segments, words) ? segments : [], words);
 }

@@ -1,7 +1,7 @@
 /** Maps phrases to values. A key is the phrase's words joined, so spacing never matters. */
 export interface PhraseIndex<Value> {
   valuesByKey: Map<string, Value[]>;
-  /** Length of the longest key for each first character. It ends a search early. */
+  /** Length of the longest key for each pair of leading characters. It ends a search early. */
   maxKeyLengths: Map<number, number>;
 }
 
@@ -9,11 +9,27 @@ export function createPhraseIndex<Value>(): PhraseIndex<Value> {
   return { valuesByKey: new Map(), maxKeyLengths: new Map() };
 }
 
+function hashPrefix(key: string): number {
+  return key.charCodeAt(0) * 4099 + (key.charCodeAt(1) || 0);
+}
+
+export function appendValue<Key, Value>(
+  valuesByKey: Map<Key, Value[]>,
+  key: Key,
+  value: Value,
+): void {
+  const values = valuesByKey.get(key);
+  if (values) values.push(value);
+  else valuesByKey.set(key, [value]);
+}
+
 export function addPhrase<Value>(index: PhraseIndex<Value>, key: string, value: Value): void {
-  const values = index.valuesByKey.get(key) ?? [];
-  if (!values.includes(value)) index.valuesByKey.set(key, [...values, value]);
-  const firstCode = key.charCodeAt(0);
-  index.maxKeyLengths.set(firstCode, Math.max(key.length, index.maxKeyLengths.get(firstCode) ?? 0));
+  appendValue(index.valuesByKey, key, value);
+  const prefixHash = hashPrefix(key);
+  index.maxKeyLengths.set(
+    prefixHash,
+    Math.max(key.length, index.maxKeyLengths.get(prefixHash) ?? 0),
+  );
 }
 
 /** Calls `visit` for each phrase that starts at `startIndex`, the shortest first. */
@@ -23,11 +39,10 @@ export function visitPhrases<Value>(
   startIndex: number,
   visit: (values: readonly Value[], nextIndex: number) => void,
 ): void {
-  const maxKeyLength = index.maxKeyLengths.get(texts[startIndex].charCodeAt(0)) ?? 0;
   let key = '';
   for (let textIndex = startIndex; textIndex < texts.length; textIndex++) {
     key += texts[textIndex];
-    if (key.length > maxKeyLength) return;
+    if (key.length > 1 && key.length > (index.maxKeyLengths.get(hashPrefix(key)) ?? 0)) return;
     const values = index.valuesByKey.get(key);
     if (values) visit(values, textIndex + 1);
   }

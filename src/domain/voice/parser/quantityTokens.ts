@@ -3,6 +3,7 @@ import { PARAMETER_LIMITS } from '../../workout/parameters';
 import { readClockTime } from './numbers/readNumber';
 import type { Word } from './splitWords';
 import type { Token, TokenKind, TokenLattice } from './token';
+import { MISHEARD_WORD_COST } from './token';
 
 const SECONDS_PER_UNIT = new Map<TokenKind, number>([
   ['second', 1],
@@ -15,11 +16,22 @@ const MASS_UNITS = new Map<TokenKind, { unit: WeightUnit; scale: number }>([
   ['halfKilogram', { unit: 'kg', scale: 0.5 }],
   ['pound', { unit: 'lb', scale: 1 }],
 ]);
-const HOMOPHONE_COST = 4;
+
 /** "a minute" has no number. */
 const IMPLIED_NUMBER_COST = 5;
+/** 一下 and 一个 are far more often "a moment" and "a" than a count of 1. */
+const ARTICLE_COST = 10;
+const TIE_BREAK_COST = 0.5;
 const UNIT_KINDS: readonly TokenKind[] = ['set', 'rep', 'times', 'second', 'minute', 'kilogram'];
-const KEYWORD_KINDS: readonly TokenKind[] = ['count', 'rep', 'set', 'setCount', 'speed'];
+const KEYWORD_KINDS: readonly TokenKind[] = [
+  'count',
+  'rep',
+  'set',
+  'setCount',
+  'speed',
+  'of',
+  'by',
+];
 
 function findToken(lattice: TokenLattice, index: number, kind: TokenKind): Token | undefined {
   return lattice[index]?.find((token) => token.kind === kind);
@@ -38,7 +50,9 @@ function isRoundSecondCount(value: number): boolean {
 function createDurationTokens(value: number, nextIndex: number, cost: number): Token[] {
   const token: Token = { kind: 'duration', value, nextIndex, cost };
   const isShort = value <= PARAMETER_LIMITS.speedSec.max;
-  return isShort ? [token, { ...token, kind: 'shortDuration', cost: cost - 0.5 }] : [token];
+  return isShort
+    ? [token, { ...token, kind: 'shortDuration', cost: cost - TIE_BREAK_COST }]
+    : [token];
 }
 
 /** Reads the duration of `amount` times `unit`, alone and with each continuation that follows. */
@@ -54,8 +68,8 @@ function readDurations(
   const tokens = createDurationTokens(seconds, unit.nextIndex, amount.cost);
 
   const remainder =
-    findToken(lattice, unit.nextIndex, 'number') ??
-    findToken(lattice, skipUnitLinks(lattice, unit.nextIndex), 'number');
+    findToken(lattice, skipUnitLinks(lattice, unit.nextIndex), 'number') ??
+    findToken(lattice, unit.nextIndex, 'number');
   if (remainder?.value === undefined) return tokens;
   const { value, nextIndex } = remainder;
   const addDuration = (extraSeconds: number, endIndex: number): number =>
@@ -105,7 +119,8 @@ function readNumberPairs(lattice: TokenLattice, words: readonly Word[], first: T
   const pairs = [hundreds];
   for (const unit of lattice[nextIndex] ?? []) {
     // Nobody loads "8 60 kilos" as 860 kg, but "two twenty five pounds" is common.
-    if (unit.kind === 'pound' || first.value === 1) pairs.push(...readMasses(lattice, hundreds, unit));
+    if (unit.kind === 'pound' || first.value === 1)
+      pairs.push(...readMasses(lattice, hundreds, unit));
   }
   if (isRoundSecondCount(second.value)) {
     pairs.push({ ...hundreds, kind: 'minutesAndSeconds', value: first.value * 60 + second.value });
@@ -118,7 +133,10 @@ function readQuantities(lattice: TokenLattice, words: readonly Word[], number: T
   const isFraction = (number.value ?? 1) < 1;
   const unitIndex = isFraction ? skipUnitLinks(lattice, number.nextIndex) : number.nextIndex;
   for (const token of lattice[unitIndex] ?? []) {
-    tokens.push(...readDurations(lattice, words, number, token), ...readMasses(lattice, number, token));
+    tokens.push(
+      ...readDurations(lattice, words, number, token),
+      ...readMasses(lattice, number, token),
+    );
     if (token.kind !== 'more') continue;
     for (const unit of lattice[token.nextIndex] ?? []) {
       const [duration] = readDurations(lattice, words, number, unit);
@@ -130,14 +148,21 @@ function readQuantities(lattice: TokenLattice, words: readonly Word[], number: T
 
 /** "for" is 4 in "for sets" and "count for", but not in "rest for 30" or "set speed for". */
 function isNumberPosition(lattice: TokenLattice, index: number): boolean {
-  if (index + 1 < lattice.length) {
-    const isAfterNumber = lattice
-      .slice(0, index)
-      .some((tokens) => tokens.some(({ kind, nextIndex }) => kind === 'number' && nextIndex === index));
-    return !isAfterNumber && lattice[index + 1].some(({ kind }) => UNIT_KINDS.includes(kind));
+  const previousKinds = lattice
+    .slice(0, index)
+    .flatMap((tokens) => tokens.filter(({ nextIndex }) => nextIndex === index))
+    .map(({ kind }) => kind);
+  const hasOtherMeaning = lattice[index].length > 0;
+  if (!hasOtherMeaning && previousKinds.some((kind) => KEYWORD_KINDS.includes(kind))) return true;
+  if (index + 1 === lattice.length) {
+    return lattice[0].findLast(({ kind }) => KEYWORD_KINDS.includes(kind))?.nextIndex === index;
   }
-  const firstTokens = lattice[0].filter(({ kind }) => KEYWORD_KINDS.includes(kind));
-  return firstTokens.at(-1)?.nextIndex === index;
+  // "rest for a minute" has its own article.
+  return (
+    !previousKinds.includes('number') &&
+    lattice[index + 1].some(({ kind }) => UNIT_KINDS.includes(kind)) &&
+    !findToken(lattice, index + 1, 'unitLink')
+  );
 }
 
 /** Adds durations, masses and misheard numbers to a lattice that holds phrases and numbers. */
@@ -149,13 +174,27 @@ export function addQuantityTokens(
   lattice.forEach((tokens, index) => {
     const value = numberHomophones.get(words[index].text);
     if (value !== undefined && isNumberPosition(lattice, index)) {
-      tokens.push({ kind: 'number', value, nextIndex: index + 1, cost: HOMOPHONE_COST });
+      tokens.push({
+        kind: 'number',
+        value,
+        nextIndex: index + 1,
+        cost: MISHEARD_WORD_COST,
+        isApproximate: true,
+      });
     }
     const clockTime = readClockTime(words, index);
-    const quantities = clockTime ? readClockDurations(lattice, clockTime) : [];
+    const quantities = clockTime
+      ? readClockDurations(lattice, clockTime)
+      : readDottedTime(words, index);
     for (const token of tokens) {
-      if (token.kind === 'number') quantities.push(...readQuantities(lattice, words, token));
-      if (token.kind === 'minute') {
+      if (token.kind === 'number') {
+        quantities.push(...readQuantities(lattice, words, token));
+        if (token.value === 1 && findToken(lattice, token.nextIndex, 'times')) {
+          token.cost += ARTICLE_COST;
+        }
+      }
+      // 分 alone is not "a minute".
+      if (token.kind === 'minute' && words[token.nextIndex - 1].text.length > 1) {
         quantities.push(...readDurations(lattice, words, { cost: IMPLIED_NUMBER_COST }, token));
       }
     }
@@ -170,4 +209,12 @@ function readClockDurations(
 ): Token[] {
   const units = (lattice[nextIndex] ?? []).filter(({ kind }) => kind === 'minute');
   return createDurationTokens(value, units.at(-1)?.nextIndex ?? nextIndex, 0);
+}
+
+/** Indonesian writes times with a dot. As a rest, "1.30" is 90 seconds rather than 1.3. */
+function readDottedTime(words: readonly Word[], index: number): Token[] {
+  const match = /^(\d)\.([1-5][05])$/.exec(words[index].text);
+  if (!match) return [];
+  const value = Number(match[1]) * 60 + Number(match[2]);
+  return [{ kind: 'minutesAndSeconds', value, nextIndex: index + 1, cost: -TIE_BREAK_COST }];
 }

@@ -18,7 +18,7 @@ const DIGIT = '[0-9０-９]';
 const LETTER = `(?:(?![${HAN}])[\\p{L}\\p{M}])`;
 // The full-width comma only separates clauses; the ASCII comma is also a decimal separator.
 const WORD_PATTERN = new RegExp(
-  `[${HAN}×½]|${DIGIT}+(?:[.,:/．：]${DIGIT}+)?|${LETTER}+(?:['’‘]${LETTER}+)*|([,.;!?，。；！？、…])`,
+  `[${HAN}×½]|(?<=\\s)\\.${DIGIT}+|${DIGIT}+(?:[.,:/．：]${DIGIT}+)?|${LETTER}+(?:['’‘]${LETTER}+)*|([,.;!?，。；！？、…])`,
   'gu',
 );
 const NORMALIZED_PATTERN = /^[a-z0-9\u3400-\u9fff]+$/;

@@ -4,7 +4,7 @@ import type { Word } from './splitWords';
 
 /** English plurals, and the Indonesian "-nya", which also attaches to English names. */
 function removeInflection(text: string): string {
-  if (text.length < 3) return text;
+  if (text.length < 3 || !(text.endsWith('s') || text.endsWith('nya'))) return text;
   return text
     .replace(/(...)nya$/, '$1')
     .replace(/(?:ies|yes)$/, 'y')
@@ -30,6 +30,6 @@ export function stemWords(
       return String(number.value);
     }
     const stem = removeInflection(text);
-    return lexicon.nameSpellings.get(text) ?? lexicon.nameSpellings.get(stem) ?? stem;
+    return lexicon.correctSpellings.get(text) ?? lexicon.correctSpellings.get(stem) ?? stem;
   });
 }

@@ -31,6 +31,7 @@ type SubjectKind =
   | 'set'
   /** Names the number of sets and never one set. */
   | 'setCount'
+  | 'currentSet'
   | 'rest'
   /** Means rest only next to a duration: "between sets". */
   | 'interval'
@@ -42,7 +43,8 @@ type SubjectKind =
   | 'time'
   | 'today';
 
-type UnitKind = 'second' | 'minute' | 'quarterHour' | 'hour' | 'kilogram' | 'pound' | 'halfKilogram';
+type UnitKind =
+  'second' | 'minute' | 'quarterHour' | 'hour' | 'kilogram' | 'pound' | 'halfKilogram';
 
 type ModifierKind =
   | 'next'
@@ -84,18 +86,15 @@ type DiscourseKind =
   | 'cancellation'
   /** Can surround any command, a weak one too. */
   | 'interjection'
-  /** A function word or a remark that adds nothing to a command. */
+  /** A word that adds nothing to a command. */
   | 'filler'
+  /** The reason for a command: "tired", "water". */
+  | 'remark'
   /** Shows that the speech is not addressed to the app: "yesterday", "music". */
   | 'unrelated';
 
 export type PhraseKind =
-  | ControlKind
-  | WeakControlKind
-  | SubjectKind
-  | UnitKind
-  | ModifierKind
-  | DiscourseKind;
+  ControlKind | WeakControlKind | SubjectKind | UnitKind | ModifierKind | DiscourseKind;
 
 /** Everything that the parser knows about one language. */
 export interface Grammar {
@@ -104,13 +103,15 @@ export interface Grammar {
    * "(a|b) c" stands for "a c" and "b c", and "(a|) c" for "a c" and "c".
    */
   phrases: Record<PhraseKind, string>;
+  /** What recognisers write instead of a phrase. These count only in a short, clear command. */
+  misheardPhrases: Partial<Record<PhraseKind, string>>;
   numbers: NumberSpelling;
   /** Words that a recogniser writes for a number. They count only next to a keyword or unit. */
   numberHomophones: Record<string, number>;
-  /** Removed in order from a word that no phrase contains, until a phrase does. */
+  /** Removed from a word in order, until a phrase contains the rest.  */
   affixes: readonly RegExp[];
-  /** For each word of an exercise name, the space-separated words that it is misheard as. */
-  nameHomophones: Record<string, string>;
+  /** For a word of a phrase or an exercise name, the space-separated words that it is misheard as. */
+  wordHomophones: Record<string, string>;
   /** Comma-separated phrases that bias the recogniser. */
   hints: string;
 }

@@ -23,7 +23,8 @@ function readInteger(words: readonly Word[], index: number): NumberMatch | null 
       value += (digit ?? 1) * scale;
       previousScale = scale;
       nextIndex = scaleIndex + 1;
-    } else if (digit !== undefined && scale === undefined) {
+    } else if (digit !== undefined && (scale === undefined || value === 10)) {
+      // Counted reps run together: 十一十二 is 11, 12, while 二十二十一 is 20, 21.
       // A final digit without 零 takes the next lower scale: 一百二 is 120, 一百零二 is 102.
       const impliedScale = hasZero || nextIndex === index ? 1 : previousScale / 10;
       return { value: value + digit * impliedScale, nextIndex: scaleIndex };

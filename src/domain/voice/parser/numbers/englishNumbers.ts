@@ -35,6 +35,9 @@ function readBelowHundred(words: readonly Word[], index: number): NumberMatch | 
 }
 
 function readInteger(words: readonly Word[], index: number): NumberMatch | null {
+  if (words[index]?.text === 'couple') {
+    return { value: 2, nextIndex: words[index + 1]?.text === 'of' ? index + 2 : index + 1 };
+  }
   const multiplier = readBelowHundred(words, index);
   const scaleIndex = multiplier?.nextIndex ?? index;
   const scale = SCALES.get(getAdjacentText(words, index, scaleIndex));

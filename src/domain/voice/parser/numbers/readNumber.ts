@@ -2,7 +2,7 @@ import type { Word } from '../splitWords';
 import type { NumberMatch, NumberSpelling } from './numberSpelling';
 import { getAdjacentText } from './numberSpelling';
 
-const DIGITS_PATTERN = /^(\d+)(?:([.,/])(\d+))?$/;
+const DIGITS_PATTERN = /^(\d+|(?=\.))(?:([.,/])(\d+))?$/;
 const THOUSANDS_GROUP_LENGTH = 3;
 
 function readDigits(words: readonly Word[], index: number): NumberMatch | null {
@@ -25,10 +25,13 @@ function readFraction(
   index: number,
   spelling: NumberSpelling,
 ): NumberMatch | null {
-  const fraction = spelling.fractions.find((candidate) =>
-    candidate.words.every(
-      (text, offset) => getAdjacentText(words, startIndex, index + offset) === text,
-    ),
+  const firstText = words[index]?.text;
+  const fraction = spelling.fractions.find(
+    (candidate) =>
+      candidate.words[0] === firstText &&
+      candidate.words.every(
+        (text, offset) => getAdjacentText(words, startIndex, index + offset) === text,
+      ),
   );
   return fraction ? { value: fraction.value, nextIndex: index + fraction.words.length } : null;
 }
@@ -39,6 +42,7 @@ function readDecimals(
   index: number,
   spelling: NumberSpelling,
 ): NumberMatch | null {
+  if (words[index - 1].isBeforePunctuation) return null;
   const first = readDigits(words, index) ?? spelling.readInteger(words, index);
   if (!first || !Number.isInteger(first.value) || first.value >= 100) return null;
   // Only quarters have a second digit. Any other number that follows is a separate one.
@@ -55,7 +59,11 @@ export function readNumber(
   spelling: NumberSpelling,
 ): NumberMatch | null {
   const integer = readDigits(words, index) ?? spelling.readInteger(words, index);
-  if (!integer) return readFraction(words, index, index, spelling);
+  if (!integer) {
+    return spelling.decimalSeparators.includes(words[index].text)
+      ? readDecimals(words, index + 1, spelling)
+      : readFraction(words, index, index, spelling);
+  }
 
   const nextText = getAdjacentText(words, index, integer.nextIndex);
   const fraction = spelling.decimalSeparators.includes(nextText)
