@@ -36,11 +36,11 @@ const BAR_OVERHEAD: PartialPose = {
 
 export const BARBELL_LIFT_MOTIONS: MotionTable = {
   'clean-and-press': {
-    durationSeconds: 4.5,
+    durationSeconds: 5,
     view: { yaw: 32, pitch: 8 },
     floor: 'disc',
     equipment: [{ type: 'barbell' }],
-    posterTime: 0.28,
+    posterTime: 0.31,
     base: LIFTING_BASE,
     keyframes: createRepetition(
       {
@@ -70,6 +70,11 @@ export const BARBELL_LIFT_MOTIONS: MotionTable = {
         barPosition: [0, -0.25, 0.19],
         arms: { elbow: [1, 0.6, -0.3], fingers: [0, -1, 0.6], palm: [0, -0.6, -1], shrug: 8 },
         legs: { foot: [26, 10, 0] },
+      },
+      {
+        rootPosition: [0, 0.87, -0.05],
+        barPosition: [0, -0.05, 0.26],
+        arms: { elbow: [1, -0.4, -0.1], fingers: [0, 0.4, 1], palm: [0, -1, 0.4] },
       },
       {
         ...BAR_RACKED,

@@ -12,7 +12,7 @@ import { alternateSides, createHold, createRepetition } from './sequences';
 
 export const CORE_MOTIONS: MotionTable = {
   plank: {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 72, pitch: 8 },
     floor: 'mat',
     posterTime: 0.5,
@@ -20,7 +20,7 @@ export const CORE_MOTIONS: MotionTable = {
     keyframes: createHold({ rootPosition: [0, 0.235, 0.833], rootRotation: [75, 0, 0] }, {}),
   },
   'side-plank': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: -12, pitch: 14 },
     floor: 'mat',
     posterTime: 0.5,
@@ -166,7 +166,10 @@ export const CORE_MOTIONS: MotionTable = {
     posterTime: 0.25,
     base: { ...SUPINE, arms: { ...bendArm(86, 12), fingerCurl: 0.1 }, legs: bendLeg(90, 90, 10) },
     keyframes: alternateSides(
-      createRepetition({}, { rightArm: bendArm(164, 12), leftLeg: bendLeg(12, 6, 15) }),
+      createRepetition(
+        {},
+        { rightArm: { ...bendArm(164, 12), elbow: [-1, 0, 0.3] }, leftLeg: bendLeg(12, 6, 15) },
+      ),
     ),
   },
   'bird-dog': {
@@ -190,7 +193,7 @@ export const CORE_MOTIONS: MotionTable = {
     ),
   },
   'hollow-hold': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 68, pitch: 24 },
     floor: 'mat',
     posterTime: 0.5,

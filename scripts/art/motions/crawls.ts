@@ -31,10 +31,18 @@ const BURPEE_CROUCH: PartialPose = {
 
 const BURPEE_KICK: PartialPose = {
   ...BURPEE_CROUCH,
-  rootPosition: [0, 0.74, 0.79],
-  rootRotation: [104, 0, 0],
+  rootPosition: [0, 0.73, 0.8],
+  rootRotation: [103, 0, 0],
   spine: [8, 0, 0],
-  legs: { position: [0.17, 0.2, 0.42], foot: [66, 8, 0], kneeTurnOut: 12 },
+  legs: { position: [0.17, 0.24, 0.3], foot: [70, 8, 0], kneeTurnOut: 12 },
+};
+
+/** Straightens the legs before the hips come down, so the knees stay clear of the floor. */
+const BURPEE_LEG_EXTENSION: PartialPose = {
+  ...HIGH_PLANK,
+  rootPosition: [0, 0.58, 0.81],
+  rootRotation: [89, 0, 0],
+  legs: { ...HIGH_PLANK.legs, position: [0.11, 0.12, 0.02] },
 };
 
 const BURPEE_HALF_SQUAT: PartialPose = {
@@ -105,7 +113,7 @@ export const CRAWL_MOTIONS: MotionTable = {
     durationSeconds: 4,
     view: { yaw: 66, pitch: 10 },
     floor: 'mat',
-    posterTime: 0.29,
+    posterTime: 0.28,
     base: {
       rootPosition: [0, 0.935, 0.81],
       arms: placeWrists(0.905, 0.9, 12),
@@ -115,9 +123,11 @@ export const CRAWL_MOTIONS: MotionTable = {
       { time: 0 },
       { ...BURPEE_HALF_SQUAT, time: 0.1 },
       { ...BURPEE_CROUCH, time: 0.2 },
-      { ...BURPEE_KICK, time: 0.29 },
-      { ...HIGH_PLANK, time: 0.36 },
-      { ...HIGH_PLANK, time: 0.46 },
+      { ...BURPEE_KICK, time: 0.28 },
+      { ...BURPEE_LEG_EXTENSION, time: 0.32 },
+      { ...HIGH_PLANK, time: 0.37 },
+      { ...HIGH_PLANK, time: 0.45, breath: 1 },
+      { ...BURPEE_LEG_EXTENSION, time: 0.5 },
       { ...BURPEE_KICK, time: 0.54 },
       { ...BURPEE_CROUCH, time: 0.61 },
       { ...BURPEE_HALF_SQUAT, time: 0.7 },

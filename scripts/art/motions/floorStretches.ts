@@ -12,10 +12,11 @@ import { createHold, createRepetition } from './sequences';
 
 export const FLOOR_STRETCH_MOTIONS: MotionTable = {
   'seated-hamstring-stretch': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 78, pitch: 12 },
     floor: 'mat',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: {
       rootPosition: [0, 0.103, 0],
       arms: { anchor: 'world', elbow: [0.7, -1, -0.3], fingers: [-0.1, -0.3, 1], fingerCurl: 0.35 },
@@ -37,10 +38,11 @@ export const FLOOR_STRETCH_MOTIONS: MotionTable = {
     ),
   },
   'hip-flexor-stretch': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 70, pitch: 10 },
     floor: 'mat',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: {
       arms: HANDS_ON_HIPS,
       rightLeg: { position: [-0.13, 0, 0.68], foot: [0, -3, 0], kneeTurnOut: 2 },
@@ -51,7 +53,7 @@ export const FLOOR_STRETCH_MOTIONS: MotionTable = {
     ),
   },
   'butterfly-stretch': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 16, pitch: 22 },
     floor: 'mat',
     posterTime: 0.5,
@@ -73,21 +75,21 @@ export const FLOOR_STRETCH_MOTIONS: MotionTable = {
     ),
   },
   'childs-pose': {
-    durationSeconds: 4.5,
+    durationSeconds: 6,
     view: { yaw: 80, pitch: 18 },
     floor: 'mat',
     posterTime: 0.5,
     base: { arms: { ...PALMS_ON_FLOOR, position: [0.21, 0.03, 0.68], elbow: [1, -0.2, 0.5] } },
     keyframes: createHold(
-      { rootPosition: [0, 0.484, 0], rootRotation: [82, 0, 0], legs: createKneelingLeg(82) },
+      { rootPosition: [0, 0.486, 0], rootRotation: [82, 0, 0], legs: createKneelingLeg(82) },
       {
-        rootPosition: [0, 0.427, -0.215],
+        rootPosition: [0, 0.432, -0.215],
         rootRotation: [82, 0, 0],
         spine: [14, 0, 0],
         legs: createKneelingLeg(82, 30),
       },
       {
-        rootPosition: [0, 0.288, -0.361],
+        rootPosition: [0, 0.291, -0.361],
         rootRotation: [70, 0, 0],
         spine: [42, 0, 0],
         head: [14, 0, 0],
@@ -118,7 +120,7 @@ export const FLOOR_STRETCH_MOTIONS: MotionTable = {
     ),
   },
   'cobra-stretch': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 62, pitch: 12 },
     floor: 'mat',
     posterTime: 0.5,
@@ -137,7 +139,7 @@ export const FLOOR_STRETCH_MOTIONS: MotionTable = {
     ),
   },
   'downward-dog': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 96, pitch: 10 },
     floor: 'mat',
     posterTime: 0.5,

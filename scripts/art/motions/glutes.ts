@@ -86,6 +86,7 @@ export const GLUTE_MOTIONS: MotionTable = {
     view: { yaw: 108, pitch: 16 },
     floor: 'mat',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: QUADRUPED,
     keyframes: createRepetition({}, { leftLeg: bendLeg(-20, 84) }),
   },
@@ -94,6 +95,7 @@ export const GLUTE_MOTIONS: MotionTable = {
     view: { yaw: 166, pitch: 18 },
     floor: 'mat',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: QUADRUPED,
     keyframes: createRepetition(
       {},
@@ -102,7 +104,7 @@ export const GLUTE_MOTIONS: MotionTable = {
   },
   clamshell: {
     durationSeconds: 2,
-    view: { yaw: 24, pitch: 30 },
+    view: { yaw: 44, pitch: 20 },
     floor: 'mat',
     posterTime: 0.5,
     base: {
@@ -118,6 +120,7 @@ export const GLUTE_MOTIONS: MotionTable = {
     view: { yaw: 168, pitch: 16 },
     floor: 'mat',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: {
       ...SIDE_LYING,
       legs: { anchor: 'hip', foot: [10, 0, 0], kneeTurnOut: 0 },
@@ -200,6 +203,7 @@ export const GLUTE_MOTIONS: MotionTable = {
     floor: 'mat',
     equipment: [{ type: 'cable', pulley: [0, 0.14, 0.62], attachment: 'leftAnkle' }],
     posterTime: 0.5,
+    highlightSide: 'left',
     base: {
       rootPosition: [-0.03, 0.93, -0.08],
       rootRotation: [34, 0, 0],

@@ -13,6 +13,7 @@ export const LUNGE_MOTIONS: MotionTable = {
     view: { yaw: 62, pitch: 10 },
     floor: 'mat',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: { ...HIP_WIDTH_STANCE, arms: HANDS_ON_HIPS },
     keyframes: createRepetition(
       {},
@@ -39,6 +40,7 @@ export const LUNGE_MOTIONS: MotionTable = {
     view: { yaw: 104, pitch: 10 },
     floor: 'mat',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: { ...HIP_WIDTH_STANCE, arms: HANDS_CLASPED },
     keyframes: createRepetition(
       {},
@@ -93,6 +95,7 @@ export const LUNGE_MOTIONS: MotionTable = {
     floor: 'mat',
     equipment: [{ type: 'bench', center: [0, -0.72], yaw: 90, length: 0.9 }],
     posterTime: 0.5,
+    highlightSide: 'left',
     base: {
       arms: HANDS_CLASPED,
       leftLeg: { position: [0.11, 0, 0.43], foot: [0, 3, 0], kneeTurnOut: 2 },
@@ -109,6 +112,7 @@ export const LUNGE_MOTIONS: MotionTable = {
     floor: 'mat',
     equipment: [{ type: 'box', center: [0, 0.58], size: [0.6, 0.4, 0.42] }],
     posterTime: 0.1,
+    highlightSide: 'left',
     base: {
       ...HIP_WIDTH_STANCE,
       arms: { fingerCurl: 0.8 },

@@ -1,10 +1,9 @@
 // Builds the keyframes of the three common loop shapes: repetition, hold and alternation.
-import type { Triple } from '../geometry/math';
 import type { Keyframe, PartialPose, Rotation } from '../motion/motionFormat';
-import { mirrorArm, mirrorLeg } from '../motion/timeline';
+import { mirrorArm, mirrorLeg, mirrorVector } from '../motion/timeline';
 
 /** Loop fraction that a hold spends on entering its pose, and again on leaving it. */
-const HOLD_TRANSITION_TIME = 0.24;
+const HOLD_TRANSITION_TIME = 0.18;
 /** Relative duration of a path's first and last segments, which accelerate and decelerate. */
 const END_SEGMENT_WEIGHT = 1.5;
 
@@ -37,7 +36,7 @@ export function mirrorPose<Pose extends PartialPose>(pose: Pose): Pose {
   const { rootPosition, rootRotation, spine, head } = pose;
   return {
     ...pose,
-    ...(rootPosition && { rootPosition: mirrorPosition(rootPosition) }),
+    ...(rootPosition && { rootPosition: mirrorVector(rootPosition) }),
     ...(rootRotation && { rootRotation: mirrorRotation(rootRotation) }),
     ...(spine && { spine: mirrorRotation(spine) }),
     ...(head && { head: mirrorRotation(head) }),
@@ -46,10 +45,6 @@ export function mirrorPose<Pose extends PartialPose>(pose: Pose): Pose {
     leftLeg: mirrorLeg(pose.rightLeg),
     rightLeg: mirrorLeg(pose.leftLeg),
   };
-}
-
-function mirrorPosition([x, y, z]: Triple): Triple {
-  return [-x, y, z];
 }
 
 function mirrorRotation([pitch, yaw, roll]: Rotation): Rotation {

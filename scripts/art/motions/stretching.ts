@@ -11,7 +11,7 @@ const ARM_ACROSS_CHEST: Partial<ArmPose> = {
 
 export const STRETCHING_MOTIONS: MotionTable = {
   'forward-fold': {
-    durationSeconds: 4.5,
+    durationSeconds: 6,
     view: { yaw: 104, pitch: 8 },
     floor: 'disc',
     posterTime: 0.5,
@@ -34,10 +34,11 @@ export const STRETCHING_MOTIONS: MotionTable = {
     ),
   },
   'quad-stretch': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 72, pitch: 8 },
     floor: 'disc',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: {
       rootPosition: [-0.03, 0.942, -0.01],
       leftArm: { anchor: 'world', palm: [-1, 0, 0.3], elbow: [0.4, 0, -1], fingerCurl: 0.6 },
@@ -54,11 +55,12 @@ export const STRETCHING_MOTIONS: MotionTable = {
     ),
   },
   'calf-stretch': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 112, pitch: 8 },
     floor: 'mat',
     equipment: [{ type: 'wall', z: 0.52 }],
     posterTime: 0.5,
+    highlightSide: 'left',
     base: {
       arms: {
         anchor: 'world',
@@ -78,10 +80,12 @@ export const STRETCHING_MOTIONS: MotionTable = {
     ),
   },
   'cross-body-shoulder-stretch': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 22, pitch: 10 },
     floor: 'disc',
     posterTime: 0.5,
+    posterCropHeight: 0.85,
+    highlightSide: 'left',
     base: {
       leftArm: ARM_ACROSS_CHEST,
       rightArm: { anchor: 'chest', elbow: [0, -1, 0.3], palm: [0.3, 0, -1], fingerCurl: 0.8 },
@@ -99,10 +103,11 @@ export const STRETCHING_MOTIONS: MotionTable = {
     ),
   },
   'standing-side-bend': {
-    durationSeconds: 4,
+    durationSeconds: 6,
     view: { yaw: 12, pitch: 8 },
     floor: 'disc',
     posterTime: 0.5,
+    highlightSide: 'left',
     base: {
       arms: HANDS_ON_HIPS,
       leftArm: {
