@@ -42,10 +42,16 @@ test.describe('browsing', () => {
     await expect(getStripChip(app, 'Squats')).toBeChecked();
   });
 
-  test('Start on a category loads its first exercise', async ({ app }) => {
+  test('Start on a category loads its first exercise, as a poster under Reduce Motion', async ({
+    app,
+  }) => {
+    await app.page.emulateMedia({ reducedMotion: 'reduce' });
+    await app.launch();
     await app.openTab('Exercises');
     await app.getButton('Start Back').click();
     await expect(getStripChip(app, 'Pull-ups')).toBeChecked();
+    const demonstration = app.page.getByLabel('Demonstration of Pull-ups').locator('img');
+    await expect(demonstration).toHaveAttribute('src', /posters/);
   });
 
   test('the detail screen shows the steps and muscles, and starts the exercise', async ({
