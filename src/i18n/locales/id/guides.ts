@@ -3,7 +3,7 @@ import type { guides as source } from '../en/guides';
 
 export const guides: Translation<typeof source> = {
   goal: 'Tujuan',
-  goals: { loseFat: 'Bakar lemak', buildMuscle: 'Bentuk otot', gainWeight: 'Tambah berat' },
+  goals: { loseFat: 'Bakar lemak', buildMuscle: 'Bentuk otot', gainWeight: 'Naik berat' },
   suggestion: 'Disarankan: {{goal}}. {{reason}}',
   reasons: {
     underweight: 'Tubuhmu tergolong terlalu kurus.',
