@@ -26,7 +26,7 @@ export function ignoreProgress(): void {}
 
 export type Install = Awaited<ReturnType<typeof openInstall>>;
 
-export async function openInstall(connection: SqlConnection) {
+async function openInstall(connection: SqlConnection) {
   const clock = new FakeClock(START_MS);
   const services = { clock, createId: randomUUID, pictures: new FakePictureStore() };
   return { connection, database: await openDatabase(connection), services };

@@ -17,7 +17,7 @@ export function EmptyHistory(): ReactNode {
     <View aria-hidden style={{ width: size, height: size }}>
       <Glow />
       <Image
-        source={EXERCISE_IMAGES['jumping-jack']?.poster}
+        source={EXERCISE_IMAGES['jumping-jack'].poster}
         alt=""
         contentFit="contain"
         style={StyleSheet.absoluteFill}

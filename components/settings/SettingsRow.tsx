@@ -6,8 +6,6 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const CONTROL_WIDTH = 156;
-
 interface RowTextProps {
   label: string;
   description?: string;
@@ -41,7 +39,9 @@ export function ControlRow({
   return (
     <View style={[styles.row, styles.wrappingRow]}>
       <RowText {...textProps} />
-      <View style={{ width: isStacked || isLargeText ? '100%' : CONTROL_WIDTH }}>{children}</View>
+      <View style={isStacked || isLargeText ? styles.stackedControl : styles.control}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -99,6 +99,9 @@ export function ActionRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   wrappingRow: { flexWrap: 'wrap' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 2 },
+  // Beside the text a control keeps its width. When it wraps, it fills its own line.
+  text: { flexGrow: 1000, flexShrink: 1, flexBasis: 96, gap: 2 },
+  control: { flexGrow: 1, flexBasis: 156 },
+  stackedControl: { width: '100%' },
   iconTile: { padding: spacing.sm, backgroundColor: getTint('primary'), borderRadius: 10 },
 });

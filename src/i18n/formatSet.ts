@@ -22,7 +22,9 @@ function formatSetCount(set: SetRecord, t: TFunction): string {
   const { countMode, repsDone, secondSideRepsDone } = set;
   if (secondSideRepsDone === null) return formatCount(repsDone, countMode, t);
   const formatSide = (count: number): string =>
-    countMode === 'seconds' ? formatCount(count, countMode, t) : String(count);
+    countMode === 'seconds'
+      ? formatCount(count, countMode, t)
+      : t('history.set.sideReps', { value: count });
   return secondSideRepsDone === repsDone
     ? t('common.eachSide', { value: formatSide(repsDone) })
     : `${formatSide(repsDone)} + ${formatSide(secondSideRepsDone)}`;

@@ -57,13 +57,3 @@ export function listSetsOfWorkouts(
     [toIdListParameter(workouts)],
   );
 }
-
-export function findLatestSet(
-  connection: SqlConnection,
-  exerciseId: string,
-): Promise<SetRecord | null> {
-  return connection.getFirstAsync<SetRecord>(
-    `${SELECT_SETS} WHERE exercise_id = ? ORDER BY ended_at DESC, rowid DESC LIMIT 1`,
-    [exerciseId],
-  );
-}

@@ -10,7 +10,7 @@ export interface RecordLocation {
 
 export type FieldFault = 'missing' | 'outOfRange' | 'invalid';
 
-export type BackupProblem =
+type BackupProblem =
   | { type: 'tooLarge' | 'unreadable' | 'notJson' | 'damaged' | 'notUtf8' | 'otherApp' }
   | { type: 'newerVersion'; version: number }
   /** `record` is null for a top-level field, and `field` is empty when `record` is no object. */

@@ -6,7 +6,7 @@ import type { SetRecord, Workout } from '../history/workoutRecords';
 import { roundTo } from '../units/roundTo';
 import { fromKilograms, type WeightUnit } from '../units/weight';
 
-export const CSV_COLUMNS = [
+const CSV_COLUMNS = [
   'date',
   'time',
   'workout',

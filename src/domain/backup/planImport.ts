@@ -11,7 +11,7 @@ export const MERGED_COLLECTIONS = [
   'settings',
 ] as const satisfies CollectionName[];
 
-export type MergedCollection = (typeof MERGED_COLLECTIONS)[number];
+type MergedCollection = (typeof MERGED_COLLECTIONS)[number];
 
 export interface RecordVersion {
   id: string;

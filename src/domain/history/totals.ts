@@ -1,6 +1,6 @@
 import type { SetRecord, Workout } from './workoutRecords';
 
-export interface WorkoutTotals {
+interface WorkoutTotals {
   setCount: number;
   repCount: number;
   durationSec: number;

@@ -9,7 +9,7 @@ import {
 import { useAppStores } from '../useAppStores';
 
 interface HistoryList {
-  /** Undefined until the first page has loaded. */
+  /** Undefined until the first page has loaded, and after a failed re-read. */
   sections: MonthSection[] | undefined;
   hasNextPage: boolean;
   isError: boolean;
@@ -32,7 +32,7 @@ export function useHistoryList(isVisible: boolean): HistoryList {
   const sections = useMemo(() => data && createMonthSections(data.pages), [data]);
 
   return {
-    sections,
+    sections: isError && !isFetchNextPageError ? undefined : sections,
     hasNextPage,
     isError,
     refetch: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),

@@ -51,6 +51,7 @@ export const history = {
     deleted: 'Set deleted',
     work: 'work {{time}}',
     rest: 'rest {{time}}',
+    sideReps: '{{value}}',
     newBest: 'New best',
     firstSide: 'First side',
     secondSide: 'Second side',

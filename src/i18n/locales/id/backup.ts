@@ -86,7 +86,7 @@ export const backup: Translation<typeof source> = {
     secondSide: 'Sisi kedua',
     load: 'Beban ({{unit}})',
     tempo: 'Waktu per repetisi (dtk)',
-    work: 'Kerja (dtk)',
+    work: 'Durasi (dtk)',
     rest: 'Istirahat (dtk)',
     notes: 'Catatan',
   },

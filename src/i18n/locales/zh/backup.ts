@@ -23,7 +23,7 @@ export const backup: Translation<typeof source> = {
     addedCount: '新增 {{count}}',
     updatedCount: '更新 {{count}}',
     keptCount: '不变 {{count}}',
-    rule: '同一条记录以较新的为准，手机上的其他数据保持不变。',
+    rule: '同一条记录以较新的为准，其他数据保持不变。',
     upToDate: '文件里的内容这部手机上都已经有了。',
     confirm: '导入',
   },

@@ -3,7 +3,7 @@ import type { history as source } from '../en/history';
 
 export const history: Translation<typeof source> = {
   empty: {
-    title: '还没有训练记录，去“训练”开始吧。',
+    title: '还没有训练记录\n去“训练”页开始吧',
   },
   goToTrain: '去训练',
   streak: {
@@ -51,6 +51,7 @@ export const history: Translation<typeof source> = {
     deleted: '已删除这组',
     work: '用时 {{time}}',
     rest: '休息 {{time}}',
+    sideReps: '{{value}} 次',
     newBest: '新纪录',
     firstSide: '第一侧',
     secondSide: '第二侧',
