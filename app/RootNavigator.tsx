@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { RecoverySheet } from '../components/train/RecoverySheet';
+import { SheetHost } from '../components/ui/SheetHost';
 import { ToastHost } from '../components/ui/ToastHost';
 import type { RootStackParamList } from '../src/routes';
 import { colors } from '../src/theme';
@@ -35,7 +35,7 @@ const NAVIGATION_THEME: Theme = {
 export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-      <PortalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Category" component={CategoryScreen} />
@@ -51,7 +51,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Navigator>
         <RecoverySheet />
-      </PortalProvider>
+      </SheetHost>
       <ToastHost />
     </NavigationContainer>
   );

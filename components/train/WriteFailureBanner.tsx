@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { useWorkoutStore } from '../../src/hooks/useAppStores';
 import { getTint, radius, spacing } from '../../src/theme';
 import { Icon } from '../ui/Icon';
@@ -9,6 +10,7 @@ import { Text } from '../ui/Text';
 export function WriteFailureBanner(): ReactNode {
   const { t } = useTranslation();
   const hasWriteFailed = useWorkoutStore((state) => state.hasWriteFailed);
+  useAnnouncement(hasWriteFailed ? t('train.writeFailed') : undefined);
   if (!hasWriteFailed) return null;
   return (
     <View role="alert" style={styles.banner}>

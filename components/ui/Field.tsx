@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { colors, radius, spacing } from '../../src/theme';
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ export function Field({
   containerStyle,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={[fieldStyles.field, containerStyle]}>
       <Text variant="smallLabel" color="textMuted">

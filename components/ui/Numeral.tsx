@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, fonts, type ColorName } from '../../src/theme';
+import { getLineHeightStyle } from './Text';
 
 interface NumeralProps extends TextProps {
   size?: number;
@@ -14,7 +15,11 @@ export function Numeral({
   style,
   ...textProps
 }: NumeralProps): ReactNode {
-  const sizeStyle = { fontSize: size, lineHeight: Math.round(size * 1.15), color: colors[color] };
+  const sizeStyle = {
+    fontSize: size,
+    color: colors[color],
+    ...getLineHeightStyle(Math.round(size * 1.15), textProps),
+  };
   return (
     <Text maxFontSizeMultiplier={1.4} {...textProps} style={[styles.numeral, sizeStyle, style]} />
   );

@@ -1,5 +1,7 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useId, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { SetOpenSheetCountContext } from './SheetHost';
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 /**
@@ -8,6 +10,7 @@ import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPan
  */
 export function Sheet(props: SheetPanelProps): ReactNode {
   const { isVisible } = props;
+  const setOpenSheetCount = useContext(SetOpenSheetCountContext);
   const sheetId = useId();
   // The last visible props keep the content in place while the sheet slides out.
   const [visibleProps, setVisibleProps] = useState<SheetPanelProps | null>(null);
@@ -19,6 +22,17 @@ export function Sheet(props: SheetPanelProps): ReactNode {
     setWasVisible(isVisible);
     if (isVisible) setOpeningCount(openingCount + 1);
   }
+
+  useEffect(() => {
+    if (!isVisible) return;
+    // A sheet rises above the keyboard only for a field of its own.
+    Keyboard.dismiss();
+    setOpenSheetCount?.((count) => count + 1);
+    return () => {
+      Keyboard.dismiss();
+      setOpenSheetCount?.((count) => count - 1);
+    };
+  }, [isVisible, setOpenSheetCount]);
 
   useEffect(() => {
     if (isVisible || !visibleProps) return;

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../src/theme';
@@ -43,9 +43,7 @@ export function SheetPanel({
   }));
 
   useEffect(() => {
-    if (isVisible) return;
-    Keyboard.dismiss();
-    sheetRef.current?.close();
+    if (!isVisible) sheetRef.current?.close();
   }, [isVisible]);
 
   useEffect(() => {
@@ -61,6 +59,8 @@ export function SheetPanel({
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal={isVisible}
+      onAccessibilityEscape={onClose}
       aria-label={title}
       aria-hidden={!isVisible}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}

@@ -138,6 +138,6 @@ const styles = StyleSheet.create({
   compactStepper: { paddingHorizontal: 0, paddingVertical: 2 },
   filledButton: { backgroundColor: colors.raised },
   value: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  label: { fontSize: 12, lineHeight: 15 },
-  compactLabel: { fontSize: 11, lineHeight: 14 },
+  label: { fontSize: 12 },
+  compactLabel: { fontSize: 11 },
 });

@@ -21,6 +21,14 @@ export function useFontStyle(weight: 400 | 600 | 700): TextStyle {
   return useLanguage() === 'zh' ? { fontWeight: weight } : { fontFamily: fonts[weight] };
 }
 
+/** On iOS, text with a fixed line height that shrinks to fit can collapse to 4 pt. */
+export function getLineHeightStyle(
+  lineHeight: number,
+  { adjustsFontSizeToFit }: NativeTextProps,
+): TextStyle {
+  return adjustsFontSizeToFit ? {} : { lineHeight };
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -36,7 +44,8 @@ export function Text({
       {...textProps}
       style={[
         fontStyle,
-        { fontSize, lineHeight, color: colors[color] },
+        { fontSize, color: colors[color] },
+        getLineHeightStyle(lineHeight, textProps),
         variant === 'overline' && styles.overline,
         isCentered && styles.centered,
         style,

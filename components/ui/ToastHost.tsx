@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { useAppStores } from '../../src/hooks/useAppStores';
 import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, radius, spacing } from '../../src/theme';
@@ -21,10 +22,7 @@ export function ToastHost(): ReactNode {
   const { toast, hideToast } = useStore(useAppStores().toastStore);
   const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast]);
+  useAnnouncement(toast?.message);
 
   if (!toast) return null;
   const { action } = toast;

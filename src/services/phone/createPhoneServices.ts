@@ -53,5 +53,6 @@ export function createPhoneServices(): Services {
 async function openConnection(): Promise<SqlConnection> {
   // The document directory holds the database and the pictures, which must stay out of iCloud.
   excludeFromBackup(Paths.document.uri);
-  return openDatabaseAsync(DATABASE_FILE_NAME);
+  // After a Retry, Android would close a cached connection when it collects the first wrapper.
+  return openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true });
 }
