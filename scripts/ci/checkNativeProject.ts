@@ -34,7 +34,14 @@ function checkAutolinking(): void {
 function checkPrebuild(): void {
   const projectDirectory = mkdtempSync(join(tmpdir(), 'repcall-prebuild-'));
   try {
-    for (const name of ['app.json', 'package.json', 'modules', 'assets/icons', 'assets/locales']) {
+    for (const name of [
+      'app.json',
+      'package.json',
+      'modules',
+      'plugins',
+      'assets/icons',
+      'assets/locales',
+    ]) {
       cpSync(join(ROOT_DIRECTORY, name), join(projectDirectory, name), { recursive: true });
     }
     symlinkSync(join(ROOT_DIRECTORY, 'node_modules'), join(projectDirectory, 'node_modules'));
@@ -45,6 +52,7 @@ function checkPrebuild(): void {
       assert(content.includes(text), `The generated ${path} lacks "${text}".`);
     };
     assertContains('android/app/src/main/AndroidManifest.xml', 'android:allowBackup="false"');
+    assertContains('android/app/src/main/AndroidManifest.xml', 'fontScale');
     assertContains('ios/Repcall/Info.plist', '<string>audio</string>');
     for (const locale of ['en', 'id', 'zh-Hans']) {
       const path = `ios/Repcall/Supporting/${locale}.lproj/InfoPlist.strings`;
