@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
+import type { Exercise } from '../../src/domain/exercises/exercise';
 import { useExerciseSearch } from '../../src/hooks/exercises/useExerciseSearch';
 import { useAppNavigation } from '../../src/hooks/useAppNavigation';
 import { useCatalog } from '../../src/hooks/useAppStores';
@@ -17,6 +19,12 @@ export function ExerciseBrowser(): ReactNode {
   const navigation = useAppNavigation();
   const { categories, exercises } = useCatalog();
   const { query, setQuery, equipmentFilter, setEquipmentFilter, results } = useExerciseSearch();
+  const resultListRef = useRef<FlatList<Exercise>>(null);
+
+  // The best match is first, so a new search starts at the top.
+  useEffect(() => {
+    resultListRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, equipmentFilter]);
 
   return (
     <>
@@ -30,7 +38,7 @@ export function ExerciseBrowser(): ReactNode {
         />
       ) : (
         <CatalogList
-          key={equipmentFilter}
+          ref={resultListRef}
           data={results}
           renderItem={({ item }) => <ExerciseRow exercise={item} />}
           ListHeaderComponent={
