@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { countChanges } from '../../src/domain/backup/planImport';
 import type { Backup, BackupStep } from '../../src/hooks/settings/useBackup';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { describeBackupError } from '../../src/i18n/describeBackupError';
 import type { ImportPreview } from '../../src/services/backup/importBackup';
 import { colors, radius, spacing } from '../../src/theme';
@@ -24,19 +25,7 @@ export function BackupSheet({ backup }: { backup: Backup }): ReactNode {
     >
       {step?.type === 'working' && <Progress label={getTitle(step, t)} fraction={step.fraction} />}
       {step?.type === 'preview' && <Preview preview={step.preview} backup={backup} />}
-      {step?.type === 'failed' && (
-        <>
-          <Text role="alert">{describeBackupError(step.error, t)}</Text>
-          <Text color="textMuted">{t('backup.failure.unchanged')}</Text>
-          {step.operation === 'import' && (
-            <Button
-              label={t('backup.failure.chooseFile')}
-              onPress={() => void backup.chooseFile()}
-            />
-          )}
-          <Button variant="secondary" label={t('common.done')} onPress={closeStep} />
-        </>
-      )}
+      {step?.type === 'failed' && <Failure step={step} backup={backup} />}
     </Sheet>
   );
 }
@@ -103,6 +92,28 @@ function Preview({ preview, backup }: { preview: ImportPreview; backup: Backup }
         label={t(hasChanges ? 'common.cancel' : 'common.done')}
         onPress={backup.closeStep}
       />
+    </>
+  );
+}
+
+function Failure({
+  step,
+  backup,
+}: {
+  step: Extract<BackupStep, { type: 'failed' }>;
+  backup: Backup;
+}): ReactNode {
+  const { t } = useTranslation();
+  const message = describeBackupError(step.error, t);
+  useAnnouncement(message);
+  return (
+    <>
+      <Text role="alert">{message}</Text>
+      <Text color="textMuted">{t('backup.failure.unchanged')}</Text>
+      {step.operation === 'import' && (
+        <Button label={t('backup.failure.chooseFile')} onPress={() => void backup.chooseFile()} />
+      )}
+      <Button variant="secondary" label={t('common.done')} onPress={backup.closeStep} />
     </>
   );
 }

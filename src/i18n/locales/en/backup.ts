@@ -1,6 +1,6 @@
 export const backup = {
   export: 'Export backup',
-  lastExport: 'Last export: {{date}}',
+  lastExport: 'Last export: {{date}}. Check that you saved the file.',
   neverExported: 'Not exported from this phone yet',
   exportCsv: 'Export sets as CSV',
   exportCsvHint: 'For a spreadsheet. It can’t be imported.',

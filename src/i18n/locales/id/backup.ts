@@ -3,7 +3,7 @@ import type { backup as source } from '../en/backup';
 
 export const backup: Translation<typeof source> = {
   export: 'Ekspor cadangan',
-  lastExport: 'Ekspor terakhir: {{date}}',
+  lastExport: 'Ekspor terakhir: {{date}}. Pastikan file-nya sudah kamu simpan.',
   neverExported: 'Belum pernah diekspor dari ponsel ini',
   exportCsv: 'Ekspor set sebagai CSV',
   exportCsvHint: 'Untuk spreadsheet. Tidak bisa diimpor.',

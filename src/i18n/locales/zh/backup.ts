@@ -3,7 +3,7 @@ import type { backup as source } from '../en/backup';
 
 export const backup: Translation<typeof source> = {
   export: '导出备份',
-  lastExport: '上次导出：{{date}}',
+  lastExport: '上次导出：{{date}}。请确认文件已保存。',
   neverExported: '还没有在这部手机上导出过',
   exportCsv: '导出训练表格（CSV）',
   exportCsvHint: '用于电子表格，不能再导入。',
