@@ -105,6 +105,56 @@ testCases('corrects only the matching command', [
   ['zh', '三组不四组', 'changeSetCount 4'],
 ]);
 
+testCases('uses a duration as the count only for a timed exercise', [
+  ['en', 'plank for 45 seconds', 'loadExercise plank, changeRepCount 45'],
+  ['en', 'squats for 45 seconds', 'loadExercise squat'],
+  ['en', 'one minute of lunges', 'loadExercise lunge'],
+  ['en', 'squats 3 sets of 30 seconds', 'loadExercise squat, changeSetCount 3'],
+  ['en', 'squats rest 45 seconds', 'loadExercise squat, changeRestDuration 45'],
+  ['en', 'plank 45 seconds, sorry, squats', 'loadExercise squat'],
+  ['en', 'squats 10 no 45 seconds', 'loadExercise squat'],
+  ['en', '12 reps 60 seconds', ''],
+  ['id', 'squat selama 45 detik', 'loadExercise squat'],
+  ['zh', '深蹲45秒', 'loadExercise squat'],
+]);
+
+testCases('ends a set or workout only on a direct request', [
+  ['en', 'I finish my workout at seven', ''],
+  ['en', 'I’m almost done with my workout', ''],
+  ['en', 'should I stop', ''],
+  ['en', 'finish the workout after this set', ''],
+  ['en', 'I need a new workout plan', ''],
+  ['en', 'finish workout, wait', ''],
+  ['en', 'stop, wait', 'pauseCounting'],
+  ['en', 'I’m exhausted, finish the workout', 'finishWorkout'],
+  ['id', 'kamu udah selesai', ''],
+  ['id', 'sepuluh menit lagi selesai latihan', ''],
+  ['id', 'aku baru latihan', ''],
+  ['id', 'akhiri jeda', 'skipRest'],
+  ['zh', '八点半结束', ''],
+  ['zh', '训练快结束了', ''],
+  ['zh', '做完这组就结束训练', ''],
+]);
+
+testCases('replaces a control that the speaker revises', [
+  ['en', 'finish workout actually pause', 'pauseCounting'],
+  ['en', 'faster uh slower', 'increaseRepDuration'],
+  ['id', 'mulai eh jeda', 'pauseCounting'],
+]);
+
+testCases('does not read a rep number after a control as a value', [
+  ['en', 'stop counting 6', 'stopCounting'],
+  ['en', 'end the break 4', 'skipRest'],
+  ['id', 'jeda 7', 'pauseCounting'],
+  ['id', 'jeda 60', 'changeRestDuration 60'],
+  ['id', 'jeda sebentar 8', 'pauseCounting'],
+]);
+
+testCases('does not read the last word of a misheard number as the value', [
+  ['en', 'count twenny five', ''],
+  ['id', 'hitung dwapulu lima', ''],
+]);
+
 it('gives nothing for a transcript that is too long to be a command', () => {
   expect(describeCommands('en', 'stop '.repeat(64))).toBe('stopCounting');
   expect(describeCommands('en', 'stop '.repeat(65))).toBe('');

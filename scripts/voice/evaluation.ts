@@ -5,10 +5,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 
 import { BUNDLED_EXERCISES } from '../../src/domain/exercises/bundledCatalog';
-import type { Exercise } from '../../src/domain/exercises/exercise';
 import type { Localized } from '../../src/domain/language';
 import { LANGUAGES } from '../../src/domain/language';
-import type { Vocabulary } from '../../src/domain/voice/parser/createVocabulary';
+import type {
+  Vocabulary,
+  VocabularyExercise,
+} from '../../src/domain/voice/parser/createVocabulary';
 import { createVocabulary } from '../../src/domain/voice/parser/createVocabulary';
 import { parseCommands } from '../../src/domain/voice/parser/parseCommands';
 import type { WorkoutCommand } from '../../src/domain/workout/commands';
@@ -36,7 +38,7 @@ export interface EvaluationResult {
 }
 
 export function createVocabularies(
-  exercises: readonly Pick<Exercise, 'id' | 'names' | 'aliases'>[],
+  exercises: readonly VocabularyExercise[],
 ): Localized<Vocabulary> {
   return {
     en: createVocabulary('en', exercises),

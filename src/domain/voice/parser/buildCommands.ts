@@ -30,6 +30,10 @@ const VALUE_OUTPUTS: readonly RuleOutput[] = [
   'replaceValue',
 ];
 const MARKER_KINDS: readonly TokenKind[] = ['negation', 'denial', 'correction', 'cancellation'];
+const RELATIVE_SPEED_OUTPUTS: readonly RuleOutput[] = [
+  'decreaseRepDuration',
+  'increaseRepDuration',
+];
 
 function createDrafts({ rule, tokens }: Segment): Draft[] {
   const valueTokens = tokens.filter(({ value }) => value !== undefined);
@@ -44,15 +48,28 @@ function createDrafts({ rule, tokens }: Segment): Draft[] {
 
 function replaceLastValue(drafts: Draft[], replacement: Token): void {
   const draft = drafts.findLast(({ type }) => VALUE_OUTPUTS.includes(type));
-  if (!draft) return;
+  if (!draft) {
+    // A value with nothing to replace shows that the previous command was misread. A pause stays,
+    // since it is harmless to undo.
+    if (drafts.at(-1)?.type !== 'pauseCounting') drafts.pop();
+    return;
+  }
+  if (replacement.kind === 'duration') {
+    draft.argument = replacement;
+    return;
+  }
   const { value = 0 } = replacement;
   // "rest 2 minutes, no, 3" keeps the unit.
   const isInMinutes =
-    replacement.kind === 'number' &&
     draft.argument?.kind === 'duration' &&
     (draft.argument.value ?? 0) >= 60 &&
     value * 60 <= PARAMETER_LIMITS.restSec.max;
   draft.argument = { ...(draft.argument ?? replacement), value: isInMinutes ? value * 60 : value };
+}
+
+/** True if `a` and `b` set the same thing, so that only the later one applies. */
+function isSameTarget(a: Draft, b: Draft): boolean {
+  return a.type === b.type || [a, b].every(({ type }) => RELATIVE_SPEED_OUTPUTS.includes(type));
 }
 
 /** Adds the drafts of one rule. `marker` is the negation or correction that precedes it. */
@@ -63,12 +80,12 @@ function addDrafts(drafts: Draft[], newDrafts: Draft[], marker: TokenKind | null
     if (argument) replaceLastValue(drafts, argument);
     return;
   }
-  const isRepeated = drafts.some((draft) => newDrafts.some((other) => other.type === draft.type));
+  const isRepeated = drafts.some((draft) => newDrafts.some((other) => isSameTarget(draft, other)));
   if (marker === 'denial' && !(isRepeated && argument)) return;
   if (marker && !isRepeated) drafts.pop();
 
   for (const newDraft of newDrafts) {
-    const index = drafts.findIndex((draft) => draft.type === newDraft.type);
+    const index = drafts.findIndex((draft) => isSameTarget(draft, newDraft));
     if (index === -1) drafts.push(newDraft);
     else drafts[index] = { ...newDraft, isWeak: newDraft.isWeak && drafts[index].isWeak };
   }
@@ -81,13 +98,37 @@ function readMarker({ kind, nextIndex }: Token, words: readonly Word[]): TokenKi
   return isOwnClause ? 'correction' : kind;
 }
 
+/** True for a command that changes the phase, such as start, pause or finish. */
+function isPhaseControl(segment: Segment | undefined): boolean {
+  const type = segment?.rule?.outputs[0];
+  return (
+    type !== undefined &&
+    type !== 'loadExercise' &&
+    !VALUE_OUTPUTS.includes(type) &&
+    !RELATIVE_SPEED_OUTPUTS.includes(type)
+  );
+}
+
+/** True if `segments[index]` is the "actually" of "stop, actually pause". */
+function isRevisedControl(segments: readonly Segment[], index: number): boolean {
+  const { rule, tokens } = segments[index];
+  return (
+    !rule &&
+    tokens[0].kind === 'revision' &&
+    isPhaseControl(segments.slice(0, index).findLast((segment) => segment.rule)) &&
+    isPhaseControl(segments.slice(index).find((segment) => segment.rule))
+  );
+}
+
 function collectDrafts(segments: readonly Segment[], words: readonly Word[]): Draft[] {
   const drafts: Draft[] = [];
   let marker: TokenKind | null = null;
   segments.forEach((segment, index) => {
     const { rule, tokens } = segment;
-    if (!rule || rule.outputs[0] === 'replaceValue')
+    if (!rule || rule.outputs[0] === 'replaceValue') {
       marker = readMarker(tokens[0], words) ?? marker;
+    }
+    if (isRevisedControl(segments, index)) marker ??= 'correction';
     // Before another command, as in "don't go faster", a weak one is only a filler.
     if (!rule || (rule.isWeak && segments.slice(index + 1).some((other) => other.rule))) return;
     addDrafts(drafts, createDrafts(segment), marker);
@@ -99,7 +140,7 @@ function collectDrafts(segments: readonly Segment[], words: readonly Word[]): Dr
 }
 
 /** A weak command counts alone and outside a sentence, or as "go" or "wait" after settings. */
-function removeInvalidWeakDraft(drafts: Draft[], segments: readonly Segment[]): Draft[] {
+function removeInvalidWeakDrafts(drafts: Draft[], segments: readonly Segment[]): Draft[] {
   const strongDrafts = drafts.filter(({ isWeak }) => !isWeak);
   const countKind = (kind: TokenKind): number =>
     segments.filter(({ tokens }) => tokens[0].kind === kind).length;
@@ -114,7 +155,11 @@ function removeInvalidWeakDraft(drafts: Draft[], segments: readonly Segment[]): 
   return isValid ? drafts : strongDrafts;
 }
 
-function createCommand({ type, argument }: Draft): WorkoutCommand[] {
+function isTimedCount({ type, argument }: Draft): boolean {
+  return type === 'changeRepCount' && argument?.kind === 'duration';
+}
+
+function createCommands({ type, argument }: Draft): WorkoutCommand[] {
   const { value = 0, unit, exerciseIds = [] } = argument ?? {};
   switch (type) {
     case 'replaceValue':
@@ -136,10 +181,19 @@ function createCommand({ type, argument }: Draft): WorkoutCommand[] {
 }
 
 /** Turns matched rules into commands, applying negation, self-correction and repetition. */
-export function buildCommands(segments: readonly Segment[], words: readonly Word[]): ParseResult {
-  const drafts = removeInvalidWeakDraft(collectDrafts(segments, words), segments);
-  const exerciseIds = drafts.find(({ type }) => type === 'loadExercise')?.argument?.exerciseIds;
-  return exerciseIds && exerciseIds.length > 1
-    ? { commands: [], ambiguousExerciseIds: [exerciseIds[0], exerciseIds[1]] }
-    : { commands: drafts.flatMap(createCommand), ambiguousExerciseIds: null };
+export function buildCommands(
+  segments: readonly Segment[],
+  words: readonly Word[],
+  timedExerciseIds: ReadonlySet<string>,
+): ParseResult {
+  const drafts = removeInvalidWeakDrafts(collectDrafts(segments, words), segments);
+  const exerciseIds =
+    drafts.find(({ type }) => type === 'loadExercise')?.argument?.exerciseIds ?? [];
+  if (exerciseIds.length > 1) {
+    return { commands: [], ambiguousExerciseIds: [exerciseIds[0], exerciseIds[1]] };
+  }
+  // "squats for 45 seconds" does not ask for 45 reps.
+  const isCountedInReps = exerciseIds.some((id) => !timedExerciseIds.has(id));
+  const validDrafts = isCountedInReps ? drafts.filter((draft) => !isTimedCount(draft)) : drafts;
+  return { commands: validDrafts.flatMap(createCommands), ambiguousExerciseIds: null };
 }

@@ -10,7 +10,7 @@ import { getRuleTrie } from './ruleTrie';
 import { splitWords } from './splitWords';
 import { stemWords } from './stemWords';
 
-type NamedExercise = Pick<Exercise, 'id' | 'names' | 'aliases'>;
+export type VocabularyExercise = Pick<Exercise, 'id' | 'names' | 'aliases' | 'countMode'>;
 
 /** One name or alias of an exercise. */
 export interface NameEntry {
@@ -18,7 +18,9 @@ export interface NameEntry {
   /** Among equal matches, the lowest rank wins: name, alias, English name, English alias. */
   rank: number;
   stems: readonly string[];
+  /** `stems` joined. */
   stemKey: string;
+  /** `getCharacterMask(stemKey)`. It excludes most names before the edit distance is computed. */
   characterMask: number;
 }
 
@@ -29,6 +31,8 @@ export interface Vocabulary {
   ruleTrie: RuleNode;
   /** The name of each exercise in `language`, in catalog order. */
   namesById: ReadonlyMap<string, string>;
+  /** The exercises whose count is a number of seconds. */
+  timedExerciseIds: ReadonlySet<string>;
   exactNameIndex: PhraseIndex<NameEntry>;
   stemmedNameIndex: PhraseIndex<NameEntry>;
   entriesByStem: ReadonlyMap<string, readonly NameEntry[]>;
@@ -42,7 +46,7 @@ export function getCharacterMask(text: string): number {
   return mask;
 }
 
-function listNamesByRank({ names, aliases }: NamedExercise, language: Language): string[][] {
+function listNamesByRank({ names, aliases }: VocabularyExercise, language: Language): string[][] {
   const ownNames = [[names[language]], aliases[language]];
   return language === 'en' ? ownNames : [...ownNames, [names.en], aliases.en];
 }
@@ -50,7 +54,7 @@ function listNamesByRank({ names, aliases }: NamedExercise, language: Language):
 /** Call it again when the language or the catalog changes. */
 export function createVocabulary(
   language: Language,
-  exercises: readonly NamedExercise[],
+  exercises: readonly VocabularyExercise[],
 ): Vocabulary {
   const lexicon = getLexicon(language);
   const exactNameIndex = createPhraseIndex<NameEntry>();
@@ -81,6 +85,9 @@ export function createVocabulary(
     lexicon,
     ruleTrie: getRuleTrie(),
     namesById: new Map(exercises.map(({ id, names }) => [id, names[language]])),
+    timedExerciseIds: new Set(
+      exercises.filter(({ countMode }) => countMode === 'seconds').map(({ id }) => id),
+    ),
     exactNameIndex,
     stemmedNameIndex,
     entriesByStem,

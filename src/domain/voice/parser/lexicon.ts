@@ -26,9 +26,14 @@ export interface Lexicon {
   grammar: Grammar;
   phraseIndex: PhraseIndex<PhraseMeaning>;
   phraseWords: ReadonlySet<string>;
+  indirectPhraseIndex: PhraseIndex<true>;
   numberHomophones: ReadonlyMap<string, number>;
   /** Maps a misheard word to its spelling in phrases and exercise names. */
   correctSpellings: ReadonlyMap<string, string>;
+}
+
+function splitPhrase(phrase: string): string[] {
+  return phrase.replace(/'/g, '').split(' ');
 }
 
 function createLexicon(grammar: Grammar): Lexicon {
@@ -39,7 +44,7 @@ function createLexicon(grammar: Grammar): Lexicon {
     for (const [kind, phraseList] of Object.entries(phraseLists)) {
       const meaning = { kind: kind as PhraseKind, isApproximate };
       for (const phrase of expandPhrases(phraseList)) {
-        const texts = phrase.replace(/'/g, '').split(' ');
+        const texts = splitPhrase(phrase);
         addPhrase(phraseIndex, texts.join(''), meaning);
         for (const text of texts) phraseWords.add(text);
       }
@@ -48,6 +53,10 @@ function createLexicon(grammar: Grammar): Lexicon {
 
   addPhrases(grammar.phrases, false);
   addPhrases(grammar.misheardPhrases, true);
+  const indirectPhraseIndex = createPhraseIndex<true>();
+  for (const phrase of expandPhrases(grammar.indirectPhrases)) {
+    addPhrase(indirectPhraseIndex, splitPhrase(phrase).join(''), true);
+  }
   const correctSpellings = Object.entries(grammar.wordHomophones).flatMap(
     ([spelling, homophones]) =>
       homophones.split(' ').map((homophone) => [homophone, spelling] as const),
@@ -56,6 +65,7 @@ function createLexicon(grammar: Grammar): Lexicon {
     grammar,
     phraseIndex,
     phraseWords,
+    indirectPhraseIndex,
     numberHomophones: new Map(Object.entries(grammar.numberHomophones)),
     correctSpellings: new Map(correctSpellings),
   };

@@ -68,6 +68,12 @@ function addStep(steps: Step[], step: Step): void {
   else if (step.cost < steps[index].cost) steps[index] = step;
 }
 
+/** An unknown word between a keyword and a digit can be misheard tens: "count twenny five". */
+function isNumberFragment(root: RuleNode, previous: Step | null, { value }: Token): boolean {
+  const isAfterUnknownWord = previous?.token.kind === 'unknown' && previous.node !== root;
+  return isAfterUnknownWord && value !== undefined && value < 10;
+}
+
 function extendParse(
   root: RuleNode,
   previous: Step | null,
@@ -79,7 +85,7 @@ function extendParse(
   const baseCost = (previous?.cost ?? 0) + token.cost;
 
   const child = node.children.get(token.kind);
-  if (child) {
+  if (child && !isNumberFragment(root, previous, token)) {
     const cost = baseCost + MATCHED_TOKEN_COST;
     if (child.rule) {
       addStep(steps, {

@@ -3,12 +3,17 @@ import { buildCommands } from './buildCommands';
 import type { Vocabulary } from './createVocabulary';
 import { addApproximateNameTokens } from './exerciseTokens';
 import { isAddressedToApp } from './isAddressedToApp';
+import { isDirectRequest, isTerminatingType } from './isDirectRequest';
 import type { Segment } from './matchRules';
 import { isUnexplained, matchRules } from './matchRules';
 import { MAX_TRANSCRIPT_LENGTH, splitWords } from './splitWords';
 import { tokenize } from './tokenize';
 
 const MAX_WORD_COUNT = 64;
+
+function createEmptyResult(): ParseResult {
+  return { commands: [], ambiguousExerciseIds: null };
+}
 
 /** Returns the first and last index of the unexplained words, which may be an exercise name. */
 function findUnexplainedRange(segments: readonly Segment[]): [number, number] | null {
@@ -23,7 +28,7 @@ function findUnexplainedRange(segments: readonly Segment[]): [number, number] | 
  */
 export function parseCommands(transcript: string, vocabulary: Vocabulary): ParseResult {
   const words = transcript.length <= MAX_TRANSCRIPT_LENGTH ? splitWords(transcript) : [];
-  if (words.length > MAX_WORD_COUNT) return { commands: [], ambiguousExerciseIds: null };
+  if (words.length > MAX_WORD_COUNT) return createEmptyResult();
 
   const { lattice, stems } = tokenize(words, vocabulary);
   let segments = matchRules(lattice, words, vocabulary.ruleTrie);
@@ -32,5 +37,11 @@ export function parseCommands(transcript: string, vocabulary: Vocabulary): Parse
     addApproximateNameTokens(lattice, stems, unexplainedRange, vocabulary);
     segments = matchRules(lattice, words, vocabulary.ruleTrie);
   }
-  return buildCommands(isAddressedToApp(segments, words) ? segments : [], words);
+  if (!isAddressedToApp(segments, words)) return createEmptyResult();
+
+  const result = buildCommands(segments, words, vocabulary.timedExerciseIds);
+  const isTerminating = result.commands.some(({ type }) => isTerminatingType(type));
+  return isTerminating && !isDirectRequest(segments, words, vocabulary.lexicon)
+    ? createEmptyResult()
+    : result;
 }

@@ -7,6 +7,7 @@ import { MISHEARD_WORD_COST } from './token';
 
 const SECONDS_PER_UNIT = new Map<TokenKind, number>([
   ['second', 1],
+  ['oneSecond', 1],
   ['minute', 60],
   ['quarterHour', 900],
   ['hour', 3600],
@@ -17,11 +18,12 @@ const MASS_UNITS = new Map<TokenKind, { unit: WeightUnit; scale: number }>([
   ['pound', { unit: 'lb', scale: 1 }],
 ]);
 
-/** "a minute" has no number. */
 const IMPLIED_NUMBER_COST = 5;
 /** 一下 and 一个 are far more often "a moment" and "a" than a count of 1. */
 const ARTICLE_COST = 10;
+/** Subtracted from the more specific of two readings of the same words. */
 const TIE_BREAK_COST = 0.5;
+/** A number homophone counts before a unit or after a keyword. */
 const UNIT_KINDS: readonly TokenKind[] = ['set', 'rep', 'times', 'second', 'minute', 'kilogram'];
 const KEYWORD_KINDS: readonly TokenKind[] = [
   'count',
@@ -72,8 +74,9 @@ function readDurations(
     findToken(lattice, unit.nextIndex, 'number');
   if (remainder?.value === undefined) return tokens;
   const { value, nextIndex } = remainder;
-  const addDuration = (extraSeconds: number, endIndex: number): number =>
+  const addDuration = (extraSeconds: number, endIndex: number): void => {
     tokens.push(...createDurationTokens(seconds + extraSeconds, endIndex, amount.cost));
+  };
 
   if (value < 1) addDuration(value * unitSeconds, nextIndex);
   if (unit.kind !== 'minute') return tokens;
@@ -84,6 +87,15 @@ function readDurations(
     addDuration(value, nextIndex);
   }
   return tokens;
+}
+
+/** Reads a unit without a number, such as "a minute" or "sedetik", as one of that unit. */
+function readImpliedDurations(lattice: TokenLattice, words: readonly Word[], unit: Token): Token[] {
+  // 分 alone is not "a minute".
+  const isMinute = unit.kind === 'minute' && words[unit.nextIndex - 1].text.length > 1;
+  if (!isMinute && unit.kind !== 'oneSecond') return [];
+  const durations = readDurations(lattice, words, { cost: IMPLIED_NUMBER_COST }, unit);
+  return isMinute ? durations : durations.filter(({ kind }) => kind === 'shortDuration');
 }
 
 function readMasses(lattice: TokenLattice, amount: Token, unitToken: Token): Token[] {
@@ -119,8 +131,9 @@ function readNumberPairs(lattice: TokenLattice, words: readonly Word[], first: T
   const pairs = [hundreds];
   for (const unit of lattice[nextIndex] ?? []) {
     // Nobody loads "8 60 kilos" as 860 kg, but "two twenty five pounds" is common.
-    if (unit.kind === 'pound' || first.value === 1)
+    if (unit.kind === 'pound' || first.value === 1) {
       pairs.push(...readMasses(lattice, hundreds, unit));
+    }
   }
   if (isRoundSecondCount(second.value)) {
     pairs.push({ ...hundreds, kind: 'minutesAndSeconds', value: first.value * 60 + second.value });
@@ -130,6 +143,8 @@ function readNumberPairs(lattice: TokenLattice, words: readonly Word[], first: T
 
 function readQuantities(lattice: TokenLattice, words: readonly Word[], number: Token): Token[] {
   const tokens = readNumberPairs(lattice, words, number);
+  if ((number.value ?? 0) >= PARAMETER_LIMITS.restSec.min)
+    tokens.push({ ...number, kind: 'restSeconds' });
   const isFraction = (number.value ?? 1) < 1;
   const unitIndex = isFraction ? skipUnitLinks(lattice, number.nextIndex) : number.nextIndex;
   for (const token of lattice[unitIndex] ?? []) {
@@ -146,16 +161,31 @@ function readQuantities(lattice: TokenLattice, words: readonly Word[], number: T
   return tokens;
 }
 
+function listTokensEndingAt(lattice: TokenLattice, endIndex: number): Token[] {
+  return lattice
+    .slice(0, endIndex)
+    .flatMap((tokens) => tokens.filter(({ nextIndex }) => nextIndex === endIndex));
+}
+
+/** True if a keyword and "to" end at `index`, as in "change the reps to". */
+function isAfterAssignment(lattice: TokenLattice, index: number): boolean {
+  return (
+    index > 0 &&
+    findToken(lattice, index - 1, 'to')?.nextIndex === index &&
+    listTokensEndingAt(lattice, index - 1).some(({ kind }) => KEYWORD_KINDS.includes(kind))
+  );
+}
+
 /** "for" is 4 in "for sets" and "count for", but not in "rest for 30" or "set speed for". */
 function isNumberPosition(lattice: TokenLattice, index: number): boolean {
-  const previousKinds = lattice
-    .slice(0, index)
-    .flatMap((tokens) => tokens.filter(({ nextIndex }) => nextIndex === index))
-    .map(({ kind }) => kind);
+  const previousKinds = listTokensEndingAt(lattice, index).map(({ kind }) => kind);
+  // In "won hundred", the homophone is only the first word of the number.
+  if (findToken(lattice, index + 1, 'number')) return false;
   const hasOtherMeaning = lattice[index].length > 0;
   if (!hasOtherMeaning && previousKinds.some((kind) => KEYWORD_KINDS.includes(kind))) return true;
   if (index + 1 === lattice.length) {
-    return lattice[0].findLast(({ kind }) => KEYWORD_KINDS.includes(kind))?.nextIndex === index;
+    const leadingKeyword = lattice[0].findLast(({ kind }) => KEYWORD_KINDS.includes(kind));
+    return leadingKeyword?.nextIndex === index || isAfterAssignment(lattice, index);
   }
   // "rest for a minute" has its own article.
   return (
@@ -163,6 +193,23 @@ function isNumberPosition(lattice: TokenLattice, index: number): boolean {
     lattice[index + 1].some(({ kind }) => UNIT_KINDS.includes(kind)) &&
     !findToken(lattice, index + 1, 'unitLink')
   );
+}
+
+/** Reads "1:30", which may be followed by a redundant "minutes". */
+function readClockDurations(
+  lattice: TokenLattice,
+  { value, nextIndex }: { value: number; nextIndex: number },
+): Token[] {
+  const units = (lattice[nextIndex] ?? []).filter(({ kind }) => kind === 'minute');
+  return createDurationTokens(value, units.at(-1)?.nextIndex ?? nextIndex, 0);
+}
+
+/** Indonesian writes times with a dot. As a rest, "1.30" is 90 seconds rather than 1.3. */
+function readDottedTime(words: readonly Word[], index: number): Token[] {
+  const match = /^(\d)\.([1-5][05])$/.exec(words[index].text);
+  if (!match) return [];
+  const value = Number(match[1]) * 60 + Number(match[2]);
+  return [{ kind: 'minutesAndSeconds', value, nextIndex: index + 1, cost: -TIE_BREAK_COST }];
 }
 
 /** Adds durations, masses and misheard numbers to a lattice that holds phrases and numbers. */
@@ -193,28 +240,8 @@ export function addQuantityTokens(
           token.cost += ARTICLE_COST;
         }
       }
-      // 分 alone is not "a minute".
-      if (token.kind === 'minute' && words[token.nextIndex - 1].text.length > 1) {
-        quantities.push(...readDurations(lattice, words, { cost: IMPLIED_NUMBER_COST }, token));
-      }
+      quantities.push(...readImpliedDurations(lattice, words, token));
     }
     tokens.push(...quantities);
   });
-}
-
-/** Reads "1:30", which may be followed by a redundant "minutes". */
-function readClockDurations(
-  lattice: TokenLattice,
-  { value, nextIndex }: { value: number; nextIndex: number },
-): Token[] {
-  const units = (lattice[nextIndex] ?? []).filter(({ kind }) => kind === 'minute');
-  return createDurationTokens(value, units.at(-1)?.nextIndex ?? nextIndex, 0);
-}
-
-/** Indonesian writes times with a dot. As a rest, "1.30" is 90 seconds rather than 1.3. */
-function readDottedTime(words: readonly Word[], index: number): Token[] {
-  const match = /^(\d)\.([1-5][05])$/.exec(words[index].text);
-  if (!match) return [];
-  const value = Number(match[1]) * 60 + Number(match[2]);
-  return [{ kind: 'minutesAndSeconds', value, nextIndex: index + 1, cost: -TIE_BREAK_COST }];
 }

@@ -15,7 +15,15 @@ export const MAX_TRANSCRIPT_LENGTH = 1000;
 
 const HAN = '\\u3007\\u3400-\\u9fff';
 const DIGIT = '[0-9０-９]';
-const LETTER = `(?:(?![${HAN}])[\\p{L}\\p{M}])`;
+// Explicit ranges, because Unicode property escapes are reported to crash Hermes on some devices.
+const LETTER_RANGES = [
+  'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af', // Latin
+  '\\u0300-\\u1fff', // Combining marks, Greek, Cyrillic, Hebrew, Arabic, Indic, Thai, Vietnamese
+  '\\u3041-\\u31ff\\uac00-\\ud7af', // Kana, Bopomofo, Hangul
+  '\\uf900-\\ufdff\\u{20000}-\\u{323af}', // Compatibility forms, rare Han characters
+  '\\uff21-\\uff3a\\uff41-\\uff5a\\uff66-\\uffdc', // Full-width Latin, half-width kana and Hangul
+];
+const LETTER = `[${LETTER_RANGES.join('')}]`;
 // The full-width comma only separates clauses; the ASCII comma is also a decimal separator.
 const WORD_PATTERN = new RegExp(
   `[${HAN}×½]|(?<=\\s)\\.${DIGIT}+|${DIGIT}+(?:[.,:/．：]${DIGIT}+)?|${LETTER}+(?:['’‘]${LETTER}+)*|([,.;!?，。；！？、…])`,

@@ -7,6 +7,8 @@ export const COMPUTED_KINDS = [
   'duration',
   /** A duration short enough to be one rep. */
   'shortDuration',
+  /** A number without a unit that is large enough to be a rest in seconds. */
+  'restSeconds',
   /** "30 more seconds". */
   'extraDuration',
   /** "one thirty" as 90 seconds. */

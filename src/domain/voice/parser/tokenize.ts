@@ -12,7 +12,9 @@ function preferUnrelatedPhrase(tokens: Token[]): Token[] {
   const phraseEndIndex = tokens.findLast(({ kind }) => kind === 'unrelated')?.nextIndex;
   if (phraseEndIndex === undefined) return tokens;
   return tokens
-    .filter(({ nextIndex }) => nextIndex >= phraseEndIndex)
+    .filter(({ kind, nextIndex }) =>
+      kind === 'filler' ? nextIndex > phraseEndIndex : nextIndex >= phraseEndIndex,
+    )
     .map((token) =>
       token.kind === 'exerciseName' && token.nextIndex === phraseEndIndex
         ? { ...token, kind: 'uncertainName' }

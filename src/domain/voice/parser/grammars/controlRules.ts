@@ -1,8 +1,26 @@
 import type { Rule } from './rule';
 
 const STATUS_SUBJECT = '(set|setCount|rep|times|rest|time|second|minute)';
+const END_REST = '(skip|finish|stop|done|remove|weakStop|weakFinish)';
+/** Keeps "lebih" with the adjective after it, and not with the command before it. */
+const BARE_ADJECTIVE_COST = 5;
+
+/**
+ * Controls that contain the keyword of a value, next to a rep number that the app spoke.
+ * "skip rest three" is not a rest of 3 seconds, and "tujuh set berikutnya" is not 7 sets.
+ */
+const REP_NUMBER_RULES: Rule[] = [
+  { outputs: ['pauseCounting'], patterns: 'pause count number' },
+  { outputs: ['stopCounting'], patterns: 'stop count number' },
+  { outputs: ['skipRest'], patterns: `${END_REST} rest number` },
+  {
+    outputs: ['advanceSet'],
+    patterns: 'number (nextSet|next set|set next), (nextSet|next set|set next) number',
+  },
+];
 
 export const CONTROL_RULES: Rule[] = [
+  ...REP_NUMBER_RULES,
   {
     outputs: ['startCounting'],
     patterns: 'start (set|currentSet|more|), weakStart (count|workout)',
@@ -11,7 +29,7 @@ export const CONTROL_RULES: Rule[] = [
   {
     outputs: ['pauseCounting'],
     patterns: `pause (set|rest|), (stop|weakStop|rest|weakPause) (count|workout|) briefly,
-      briefly (stop|rest), (weakPause|hold) (count|workout)`,
+      briefly (stop|rest), stop weakPause, (weakPause|hold) (count|workout)`,
   },
   { outputs: ['pauseCounting'], patterns: '(pause|stop) duration', extraCost: 3 },
   { outputs: ['pauseCounting'], patterns: 'weakPause (duration|)', isWeak: true, extraCost: 1 },
@@ -25,21 +43,31 @@ export const CONTROL_RULES: Rule[] = [
   {
     outputs: ['decreaseRepDuration'],
     patterns: `(more|) faster (more|), too slow, slow too, (negation|denial) (count|) too slow,
-      more fast, more fast more, increase speed, speed increase, speed (count|rep) increase,
+      (more|increase) fast, more fast more, increase speed, speed increase, speed (count|rep) increase,
       faster rep, more speed, (count|speed) fast, fast more`,
   },
-  { outputs: ['decreaseRepDuration'], patterns: 'fast', isWeak: true },
+  {
+    outputs: ['decreaseRepDuration'],
+    patterns: 'fast',
+    isWeak: true,
+    extraCost: BARE_ADJECTIVE_COST,
+  },
   {
     outputs: ['increaseRepDuration'],
     patterns: `(more|) slower (more|), too fast, fast too, (negation|denial) (count|) too fast,
-      more slow, more slow more, decrease speed, speed decrease,
+      (more|increase) slow, more slow more, decrease speed, speed decrease,
       slow (count|speed|rep) (decrease|), decrease count speed, (count|speed) slow, slow more`,
   },
-  { outputs: ['increaseRepDuration'], patterns: 'slow', isWeak: true },
+  {
+    outputs: ['increaseRepDuration'],
+    patterns: 'slow',
+    isWeak: true,
+    extraCost: BARE_ADJECTIVE_COST,
+  },
   {
     outputs: ['skipRest'],
-    patterns: `skipRest, (skip|finish|stop|done|remove|weakStop|weakFinish) (of|) (rest|interval),
-      skip time, rest (skip|finish|stop|done|remove|weakStop|weakFinish),
+    patterns: `skipRest, ${END_REST} (of|) rest, (skip|finish|done|remove|weakFinish) (of|) interval, skip time,
+      rest ${END_REST},
       (negation|denial) (more|) rest (more|)`,
   },
   { outputs: ['skipRest'], patterns: 'skip', isWeak: true },
@@ -50,11 +78,6 @@ export const CONTROL_RULES: Rule[] = [
       (skip|finish|done|weakFinish|switch) (set|currentSet),
       (set|currentSet|lastSet) (skip|finish|done|weakFinish), (nextSet|next set|set next) start,
       start rest`,
-  },
-  // The number is a rep that the app spoke. "tujuh set berikutnya" is not 7 sets.
-  {
-    outputs: ['advanceSet'],
-    patterns: 'number (nextSet|next set|set next), (nextSet|next set|set next) number',
   },
   { outputs: ['advanceSet'], patterns: 'next', isWeak: true },
   {

@@ -33,7 +33,7 @@ type SubjectKind =
   | 'setCount'
   | 'currentSet'
   | 'rest'
-  /** Means rest only next to a duration: "between sets". */
+  /** Means rest only next to a duration or a plausible number of seconds: "between sets". */
   | 'interval'
   | 'speed'
   | 'weight'
@@ -44,7 +44,15 @@ type SubjectKind =
   | 'today';
 
 type UnitKind =
-  'second' | 'minute' | 'quarterHour' | 'hour' | 'kilogram' | 'pound' | 'halfKilogram';
+  | 'second'
+  /** "a second". It has a value only as a speed, since elsewhere it means a moment. */
+  | 'oneSecond'
+  | 'minute'
+  | 'quarterHour'
+  | 'hour'
+  | 'kilogram'
+  | 'pound'
+  | 'halfKilogram';
 
 type ModifierKind =
   | 'next'
@@ -60,6 +68,7 @@ type ModifierKind =
   | 'remove'
   | 'briefly'
   | 'to'
+  | 'at'
   | 'of'
   | 'by'
   | 'each'
@@ -80,7 +89,7 @@ type DiscourseKind =
   | 'denial'
   /** Replaces the command before it with the one after it. */
   | 'correction'
-  /** Replaces only a value: "actually", "make it". */
+  /** Replaces a value with a value, or a control with a control: "actually", "make it". */
   | 'revision'
   /** Withdraws the command before it: "never mind". */
   | 'cancellation'
@@ -105,10 +114,15 @@ export interface Grammar {
   phrases: Record<PhraseKind, string>;
   /** What recognisers write instead of a phrase. These count only in a short, clear command. */
   misheardPhrases: Partial<Record<PhraseKind, string>>;
+  /**
+   * Comma-separated phrases that mark a question, a plan or a remark about someone else. An utterance
+   * with one never stops the count, finishes the workout or starts a new session.
+   */
+  indirectPhrases: string;
   numbers: NumberSpelling;
   /** Words that a recogniser writes for a number. They count only next to a keyword or unit. */
   numberHomophones: Record<string, number>;
-  /** Removed from a word in order, until a phrase contains the rest.  */
+  /** Removed from a word in order, until a phrase contains the remainder. */
   affixes: readonly RegExp[];
   /** For a word of a phrase or an exercise name, the space-separated words that it is misheard as. */
   wordHomophones: Record<string, string>;

@@ -21,6 +21,13 @@ const UNSUPPORTED_RULES: Rule[] = [
     patterns: `(did|lastSet) (number set|mass|exerciseName), number (set|rep|times) remaining,
       remaining number (set|rep|times), to set number, (stop|finish|done|skip) exerciseName`,
   },
+  {
+    // Times of day and conditions: "we finish at eight", "到12停".
+    outputs: [],
+    patterns: '(start|pause|stop|finish|done|weakFinish) (workout|) at number, to number stop',
+  },
+  // "don't change the rest" is not "don't rest".
+  { outputs: [], patterns: '(negation|denial) switch rest' },
 ];
 
 /** The sentence patterns. They hold for all languages, so they include each word order. */

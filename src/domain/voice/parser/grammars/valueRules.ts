@@ -17,7 +17,7 @@ const COUNT_RULES: Rule[] = [
     outputs: ['changeRepCount'],
     patterns: `(count|rep) (of|) number ${REP_UNIT}, number (rep|times) (perSet|each|),
       (hold|currentSet) number ${REP_UNIT}, nextSet (hold|to) number ${REP_UNIT},
-      (count|hold) number (rep|times) perSet, (count|rep|hold) duration, duration hold,
+      (count|hold) number (rep|times) perSet, (count|hold) duration, duration hold,
       (perSet|set of) ${AMOUNT} ${REP_UNIT}, ${AMOUNT} perSet, ${ADJUST} to number (rep|times),
       ${createAdjustPatterns('(count|rep)', `number ${REP_UNIT}`)},
       ${createAdjustPatterns('hold', 'duration')}`,
@@ -26,6 +26,7 @@ const COUNT_RULES: Rule[] = [
   {
     outputs: ['changeSetCount'],
     patterns: `number set, setCount number (set|times|), ${ADJUST} to number set,
+      switch set to number (set|),
       ${createAdjustPatterns('(set|setCount)', 'number (set|)')}`,
   },
   { outputs: ['changeSetCount'], patterns: 'set number (set|)', extraCost: 1 },
@@ -53,8 +54,9 @@ const TIMING_RULES: Rule[] = [
   {
     // "speed 3", "3 seconds per rep", "slow down to 4", "每隔2秒数一下".
     outputs: ['changeRepDuration'],
-    patterns: `speed (of|) ${AMOUNT} ${PER_REP}, duration perRep, perRep shortDuration,
-      shortDuration (each|speed|rep), each shortDuration (count|perRep|), count each shortDuration,
+    patterns: `speed (of|) (number|duration|shortDuration) ${PER_REP}, duration perRep,
+      perRep shortDuration, shortDuration (each|speed|rep|perRep),
+      each shortDuration (count|perRep|), count each shortDuration,
       count shortDuration (speed|perRep|each), rep shortDuration each,
       (interval|pause) perRep duration, perRep (interval|each) duration,
       (faster|slower|fast|slow) to ${AMOUNT} ${PER_REP},
@@ -65,7 +67,8 @@ const TIMING_RULES: Rule[] = [
   {
     // "rest 90", "2 minutes between sets", "每组做完休息一分钟".
     outputs: ['changeRestDuration'],
-    patterns: `${REST} (of|interval|) (number|duration|minutesAndSeconds), duration (of|) ${REST},
+    patterns: `${REST} (of|interval|) (duration|minutesAndSeconds), duration (of|) ${REST},
+      rest (of|interval|) number, interval (of|interval|) restSeconds,
       minutesAndSeconds rest, duration (rest|pause) interval,
       (pause|stop|weakPause) duration interval, (perSet done|done set) rest duration,
       ${createAdjustPatterns(REST, AMOUNT)}, ${ADJUST} to duration (of|) rest`,
