@@ -1,3 +1,5 @@
+import { findWorkout } from '../../src/db/repositories/workoutRepository';
+import type { WorkoutCommand } from '../../src/domain/workout/commands';
 import { createTestApp } from '../support/createTestApp';
 import {
   advanceToPhase,
@@ -119,6 +121,26 @@ describe('finishing', () => {
     ]);
   });
 
+  test('is undone at set 1 when another exercise was loaded in between', async () => {
+    const app = await createRestingApp({ exerciseId: 'squat' });
+    pressButton(app, 'finishWorkout');
+    app.pressButtons({ type: 'loadExercise', exerciseId: 'push-up' });
+    const [{ id }] = await readWorkouts(app);
+    app.workoutStore.getState().continueWorkout(id);
+    expect(app.getWorkout().setIndex).toBe(0);
+  });
+
+  test('advances the workout’s version although the system clock was set back', async () => {
+    const app = await createRestingApp();
+    const [{ id }] = await readWorkouts(app);
+    const activeWorkout = await findWorkout(app.connection, id);
+    app.clock.shiftEpoch(-HOUR_MS);
+    pressButton(app, 'finishWorkout');
+    await app.clock.advanceTime(0);
+    const finishedWorkout = await findWorkout(app.connection, id);
+    expect(finishedWorkout?.updatedAt).toBeGreaterThan(activeWorkout!.updatedAt);
+  });
+
   test('a new session puts later sets in a new workout', async () => {
     const app = await createRestingApp();
     pressButton(app, 'startNewSession');
@@ -138,6 +160,20 @@ describe('a forgotten finish', () => {
       { status: 'finished', endedAt: lastSetAt },
       { status: 'active' },
     ]);
+  });
+
+  test.each<WorkoutCommand>([
+    { type: 'advanceSet' },
+    { type: 'changeRepCount', value: 2 },
+    { type: 'correctLastSet', value: 2 },
+  ])('gains no sets when $type ends a set that was paused the day before', async (command) => {
+    const app = await createAppAtRep3();
+    pressButton(app, 'pauseCounting');
+    await app.clock.advanceTime(24 * HOUR_MS);
+    app.pressButtons(command);
+    await app.clock.advanceTime(300_000);
+    const sets = await readSets(app);
+    expect(sets.filter(({ workoutId }) => workoutId === sets[0].workoutId)).toHaveLength(1);
   });
 
   test('leaves a paused partial set on the day that it was done', async () => {

@@ -62,6 +62,16 @@ describe('starting', () => {
     pressButton(app, 'finishWorkout');
     expect(setKeepAwake.mock.calls).toEqual([[true], [false]]);
   });
+
+  test('lets the screen sleep after 15 idle minutes, until counting starts again', async () => {
+    const app = await createTestApp();
+    const setKeepAwake = jest.spyOn(app.services.keepAwake, 'setKeepAwake');
+    await createWorkingApp({ reps: 1, sets: 1 }, app);
+    await advanceToPhase(app, 'idle');
+    await app.clock.advanceTime(15 * 60_000);
+    pressButton(app, 'startCounting');
+    expect(setKeepAwake.mock.calls).toEqual([[true], [false], [true]]);
+  });
 });
 
 describe('a set of reps', () => {

@@ -90,3 +90,33 @@ test('the plain counter returns with its own values', async () => {
   pressButton(app, 'loadCounter');
   expect(app.getWorkout()).toMatchObject({ exercise: null, queue: null, parameters: { reps: 44 } });
 });
+
+test('renaming the loaded exercise keeps the values that the user set', async () => {
+  const app = await createTestApp();
+  applySetup(app, { exerciseId: 'squat', reps: 33 });
+  const { catalog, saveExercise } = app.catalogStore.getState();
+  const squat = catalog.exercisesById.get('squat')!;
+  await saveExercise('squat', { ...squat, name: 'Air squats', steps: squat.steps.en }, 'en');
+  expect(app.getWorkout()).toMatchObject({
+    exercise: { names: { en: 'Air squats' } },
+    parameters: { reps: 33 },
+  });
+});
+
+test('editing the defaults of the loaded exercise applies them', async () => {
+  const app = await createTestApp();
+  applySetup(app, { exerciseId: 'squat' });
+  const { catalog, saveExercise } = app.catalogStore.getState();
+  const squat = catalog.exercisesById.get('squat')!;
+  const draft = { ...squat, name: squat.names.en, steps: squat.steps.en, reps: 33 };
+  await saveExercise('squat', draft, 'en');
+  expect(app.getWorkout().parameters.reps).toBe(33);
+});
+
+test('loading another exercise stops the read-back of the previous one', async () => {
+  const app = await createTestApp();
+  app.pressButtons({ type: 'loadExercise', exerciseId: 'squat' }, { type: 'startCounting' });
+  await app.clock.advanceTime(500);
+  applySetup(app, { exerciseId: 'plank' });
+  expect(app.services.speaker.isSpeaking()).toBe(false);
+});

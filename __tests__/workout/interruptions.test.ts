@@ -48,6 +48,24 @@ describe('a call', () => {
     expect(getRemainingSec(app)).toBe(15);
   });
 
+  test('holds the next set when the rest is shortened to its end', async () => {
+    const app = await createRestingApp({ restSec: 60 });
+    app.services.audioSession.setCallActive(true);
+    await app.clock.advanceTime(45_000);
+    app.pressButtons({ type: 'changeRestDuration', value: 30 });
+    await app.clock.advanceTime(10_000);
+    expect(app.getWorkout()).toMatchObject({ phase: 'paused', progress: { repIndex: 0 } });
+  });
+
+  test('silences the rest announcement of "Next set"', async () => {
+    const app = await createAppAtRep7();
+    app.services.audioSession.setCallActive(true);
+    const getSpeech = recordSpeech(app);
+    pressButton(app, 'advanceSet');
+    await app.clock.advanceTime(5000);
+    expect(getSpeech()).toEqual([]);
+  });
+
   test('silences the ticks and holds the next set', async () => {
     const app = await createRestingApp({ restSec: 60 });
     app.services.audioSession.setCallActive(true);

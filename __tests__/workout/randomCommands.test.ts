@@ -128,6 +128,12 @@ test('a running phase always has a future deadline', () =>
     expect(getDeadlineMs(app.getWorkout()) ?? Infinity).toBeGreaterThan(app.clock.getMonotonicMs());
   }));
 
+test('nothing but a rest runs during a call', () =>
+  checkAfterEachStep((app) => {
+    const { isCallActive, phase } = app.getWorkout();
+    expect(isCallActive && ['announcing', 'countdown', 'work'].includes(phase)).toBe(false);
+  }));
+
 test('no write is rejected by the database', () =>
   checkAfterEachStep((app) => {
     expect(app.workoutStore.getState().hasWriteFailed).toBe(false);

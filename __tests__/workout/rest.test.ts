@@ -112,3 +112,29 @@ test('the recorded rest includes a pause', async () => {
   await advanceToPhase(app, 'countdown');
   expect(await readSets(app)).toMatchObject([{ restSec: 75 }]);
 });
+
+test('the recorded rest includes a pause that is ended by a skip', async () => {
+  const app = await createRestingApp({ restSec: 60 });
+  await app.clock.advanceTime(10_000);
+  pressButton(app, 'pauseCounting');
+  await app.clock.advanceTime(100_000);
+  pressButton(app, 'skipRest');
+  expect(await readSets(app)).toMatchObject([{ restSec: 110 }]);
+});
+
+test('an extension that arrives during the countdown reopens the rest', async () => {
+  const app = await createRestingApp({ restSec: 60 });
+  await advanceToPhase(app, 'countdown');
+  app.pressButtons({ type: 'extendRest', value: 20 });
+  await advanceToPhase(app, 'work');
+  expect(await readSets(app)).toMatchObject([{ restSec: 80 }]);
+});
+
+test('a new reminder interval applies to the running rest', async () => {
+  const app = await createRestingApp({ restSec: 60 });
+  await app.clock.advanceTime(5000);
+  await app.settingsStore.getState().changeSetting('reminderEverySec', 0);
+  const getSpeech = recordSpeech(app);
+  await app.clock.advanceTime(50_000);
+  expect(getSpeech()).toEqual([]);
+});

@@ -127,7 +127,8 @@ function formatStatus(state: WorkoutState, restRemainingSec: number, style: Mess
   const [setText, amount] = isResting(state)
     ? [t('speech.nextSet', position), formatDuration(restRemainingSec, style)]
     : [t('speech.currentSet', position), formatAmount(remainingCount, getCountMode(state), style)];
-  return joinSentences([setText, t('speech.remaining', { amount })], style);
+  const pauseText = state.phase === 'paused' ? t('speech.notices.paused') : '';
+  return joinSentences([pauseText, setText, t('speech.remaining', { amount })], style);
 }
 
 function formatAmount(count: number, countMode: CountMode, style: MessageStyle): string {

@@ -4,8 +4,8 @@ import type { CancelTimeout, Clock } from './clock';
 import { createEmitter, type Unsubscribe } from './emitter';
 import type { Speaker } from './speaker';
 
-/** A reminder that cannot start within this time would state a wrong remaining time. */
-const REMINDER_MAX_DELAY_MS = 5000;
+/** After this long, a queued reminder would state a wrong time, and an announcement is overdue. */
+const MAX_QUEUE_DELAY_MS = 5000;
 
 // About twice the duration of speech at the default rate, so that a slow voice is not cut off.
 const TIMEOUT_BASE_MS = 1500;
@@ -19,13 +19,15 @@ export type SpeechEvent =
   | { type: 'sentenceEnd' }
   | { type: 'numberStart'; value: number };
 
+/**
+ * A 'reply' interrupts whatever is being spoken. The others wait for it and for the user's speech,
+ * up to `MAX_QUEUE_DELAY_MS`: a 'reminder' is then dropped, and an 'announcement' is spoken next.
+ */
+export type SentencePriority = 'reply' | 'announcement' | 'reminder';
+
 export interface SpeechQueue {
-  /**
-   * A 'reply' interrupts whatever is being spoken. A 'reminder' waits for replies and for the
-   * user's speech, and is dropped once stale. Resolves when the sentence ends, times out or is
-   * dropped; never rejects.
-   */
-  speakSentence(text: string, priority: 'reply' | 'reminder'): Promise<void>;
+  /** Resolves when the sentence ends, times out or is dropped; never rejects. */
+  speakSentence(text: string, priority: SentencePriority): Promise<void>;
   /** Speaks a rep or countdown number now, or drops it. Never queued. Beeps without a voice. */
   speakNumber(value: number): void;
   /** Stops the current speech and drops everything queued. */
@@ -33,6 +35,7 @@ export interface SpeechQueue {
   /** Warms up the engine. Resolves to false when the current language has no voice. */
   prepareVoice(): Promise<boolean>;
   setNumbersMuted(isMuted: boolean): void;
+  /** Holds announcements too. */
   setRemindersHeld(isHeld: boolean): void;
   subscribe(listener: (event: SpeechEvent) => void): Unsubscribe;
 }
@@ -47,8 +50,10 @@ interface SpeechQueueDependencies {
 interface Utterance {
   text: string;
   isSentence: boolean;
+  /** True for an announcement that no longer waits for the user's speech. */
+  isOverdue?: boolean;
   resolve?: () => void;
-  /** Cancels the staleness timeout while queued, and the completion timeout while spoken. */
+  /** Cancels the queue timeout while queued, and the completion timeout while spoken. */
   cancelTimeout?: CancelTimeout;
 }
 
@@ -57,7 +62,7 @@ export function createSpeechQueue(dependencies: SpeechQueueDependencies): Speech
   const { emit, subscribe } = createEmitter<SpeechEvent>();
   const languagesWithoutVoice = new Set<Language>();
   let current: Utterance | null = null;
-  let reminders: Utterance[] = [];
+  let queuedSentences: Utterance[] = [];
   let areNumbersMuted = false;
   let areRemindersHeld = false;
 
@@ -76,26 +81,33 @@ export function createSpeechQueue(dependencies: SpeechQueueDependencies): Speech
     utterance.cancelTimeout = clock.scheduleTimeout(() => {
       // Recognition resumes next, and must not hear an utterance that is merely slow.
       speaker.stop();
-      startNextReminder();
+      startNextSentence();
     }, estimateTimeoutMs(text));
     if (isSentence) emit({ type: 'sentenceStart', text });
     if (current !== utterance) return;
     void speaker.speak(text, getLanguage()).then(() => {
-      if (current === utterance) startNextReminder();
+      if (current === utterance) startNextSentence();
     });
   }
 
-  function startNextReminder(): void {
-    replaceCurrent(areRemindersHeld ? null : (reminders.shift() ?? null));
+  function startNextSentence(): void {
+    const next = queuedSentences.find(({ isOverdue }) => isOverdue || !areRemindersHeld) ?? null;
+    queuedSentences = queuedSentences.filter((sentence) => sentence !== next);
+    replaceCurrent(next);
   }
 
-  function enqueueReminder(reminder: Utterance): void {
-    reminders.push(reminder);
-    reminder.cancelTimeout = clock.scheduleTimeout(() => {
-      reminders = reminders.filter((queued) => queued !== reminder);
-      settleUtterance(reminder);
-    }, REMINDER_MAX_DELAY_MS);
-    if (!current) startNextReminder();
+  function enqueueSentence(sentence: Utterance, priority: SentencePriority): void {
+    queuedSentences.push(sentence);
+    sentence.cancelTimeout = clock.scheduleTimeout(() => {
+      if (priority === 'reminder') {
+        queuedSentences = queuedSentences.filter((queued) => queued !== sentence);
+        settleUtterance(sentence);
+      } else {
+        sentence.isOverdue = true;
+        if (!current) startNextSentence();
+      }
+    }, MAX_QUEUE_DELAY_MS);
+    if (!current) startNextSentence();
   }
 
   return {
@@ -104,7 +116,7 @@ export function createSpeechQueue(dependencies: SpeechQueueDependencies): Speech
         // Without a voice, the platforms would read the text with another language's voice.
         if (languagesWithoutVoice.has(getLanguage())) resolve();
         else if (priority === 'reply') replaceCurrent({ text, isSentence: true, resolve });
-        else enqueueReminder({ text, isSentence: true, resolve });
+        else enqueueSentence({ text, isSentence: true, resolve }, priority);
       }),
 
     speakNumber: (value) => {
@@ -117,7 +129,7 @@ export function createSpeechQueue(dependencies: SpeechQueueDependencies): Speech
     },
 
     clearSpeech: () => {
-      reminders.splice(0).forEach(settleUtterance);
+      queuedSentences.splice(0).forEach(settleUtterance);
       if (current) speaker.stop();
       replaceCurrent(null);
     },
@@ -136,7 +148,7 @@ export function createSpeechQueue(dependencies: SpeechQueueDependencies): Speech
 
     setRemindersHeld: (isHeld) => {
       areRemindersHeld = isHeld;
-      if (!current) startNextReminder();
+      if (!current) startNextSentence();
     },
 
     subscribe,

@@ -10,14 +10,13 @@ import {
   handleStart,
   handleStop,
 } from './controlRules';
+import { correctLastSet } from './correctionRules';
 import { advanceExercise, loadCounter, loadExercise } from './exerciseRules';
 import {
   changeLoad,
-  changeRepCount,
+  changeParameter,
   changeRepDuration,
-  changeRestDuration,
-  changeSetCount,
-  correctLastSet,
+  enforceCountAndSets,
   extendRest,
 } from './parameterRules';
 import { SPEED_STEP_SEC } from './parameters';
@@ -39,19 +38,31 @@ const SETTING_COMMANDS: WorkoutCommand['type'][] = [
   'increaseRepDuration',
 ];
 
+const SET_ENDING_COMMANDS: WorkoutCommand['type'][] = ['advanceSet', 'stopCounting'];
+
 /**
  * Applies the exercise first, then the settings, then the controls, so that the numbers in
  * "3 sets of 12 squats" override the exercise's defaults.
  */
 export function applyCommands(transition: Transition, commands: readonly WorkoutCommand[]): void {
-  const orderedCommands = [
-    ...commands.filter(({ type }) => EXERCISE_COMMANDS.includes(type)),
-    ...commands.filter(({ type }) => SETTING_COMMANDS.includes(type)),
-    ...commands.filter(
-      ({ type }) => !EXERCISE_COMMANDS.includes(type) && !SETTING_COMMANDS.includes(type),
-    ),
-  ];
-  for (const command of orderedCommands) applyCommand(transition, command);
+  const exerciseCommands = commands.filter(({ type }) => EXERCISE_COMMANDS.includes(type));
+  const settingCommands = commands.filter(({ type }) => SETTING_COMMANDS.includes(type));
+  const controlCommands = commands.filter(
+    (command) => !exerciseCommands.includes(command) && !settingCommands.includes(command),
+  );
+  for (const command of [...exerciseCommands, ...settingCommands])
+    applyCommand(transition, command);
+  // After all the settings, or the later ones would apply to the next set or the next exercise.
+  if (settingCommands.length > 0) enforceCountAndSets(transition);
+  for (const command of orderControls(controlCommands)) applyCommand(transition, command);
+}
+
+/** Keeps the spoken order, except that "I did 8, next set" ends the set before correcting it. */
+function orderControls(commands: WorkoutCommand[]): WorkoutCommand[] {
+  const corrections = commands.filter(({ type }) => type === 'correctLastSet');
+  const others = commands.filter(({ type }) => type !== 'correctLastSet');
+  const index = others.findIndex(({ type }) => SET_ENDING_COMMANDS.includes(type)) + 1;
+  return [...others.slice(0, index), ...corrections, ...others.slice(index)];
 }
 
 function applyCommand(transition: Transition, command: WorkoutCommand): void {
@@ -64,13 +75,13 @@ function applyCommand(transition: Transition, command: WorkoutCommand): void {
     case 'loadCounter':
       return loadCounter(transition);
     case 'changeRepCount':
-      return changeRepCount(transition, command.value);
+      return changeParameter(transition, 'reps', command.value);
     case 'changeSetCount':
-      return changeSetCount(transition, command.value);
+      return changeParameter(transition, 'sets', command.value);
     case 'changeRepDuration':
       return changeRepDuration(transition, command.value);
     case 'changeRestDuration':
-      return changeRestDuration(transition, command.value);
+      return changeParameter(transition, 'restSec', command.value);
     case 'changeLoad':
       return changeLoad(transition, command.value, command.unit);
     case 'decreaseRepDuration':
@@ -78,7 +89,7 @@ function applyCommand(transition: Transition, command: WorkoutCommand): void {
     case 'increaseRepDuration':
       return changeRepDuration(transition, speedSec + SPEED_STEP_SEC);
     case 'correctLastSet':
-      return correctLastSet(transition, command.value);
+      return correctLastSet(transition, command.value, command.targetsSavedSet);
     case 'extendRest':
       return extendRest(transition, command.value);
     case 'startCounting':

@@ -19,12 +19,7 @@ export type ControlCommandType =
 
 /** Commands with a number. Durations are in seconds. The reducer checks the range. */
 export type ValueCommandType =
-  | 'changeRepCount'
-  | 'changeSetCount'
-  | 'changeRepDuration'
-  | 'changeRestDuration'
-  | 'correctLastSet'
-  | 'extendRest';
+  'changeRepCount' | 'changeSetCount' | 'changeRepDuration' | 'changeRestDuration' | 'extendRest';
 
 /** What a button press or a spoken phrase asks for. Both produce the same values. */
 export type WorkoutCommand =
@@ -32,6 +27,8 @@ export type WorkoutCommand =
   | { type: ValueCommandType; value: number }
   /** Without `unit`, `value` is in the user's unit. A `value` of 0 removes the load. */
   | { type: 'changeLoad'; value: number; unit?: WeightUnit }
+  /** During a set that has reached `value`, it means that set, unless `targetsSavedSet` is true. */
+  | { type: 'correctLastSet'; value: number; targetsSavedSet?: boolean }
   | { type: 'loadExercise'; exerciseId: string };
 
 export const PARAMETER_COMMANDS: Record<ParameterName, ValueCommandType> = {

@@ -14,8 +14,8 @@ import {
   stopCounting,
   updateSession,
 } from './session';
-import { refuseCommand, replyWithNotice, type Transition } from './transition';
-import { countProgressReps, getRemainingMs, isResting, isSetUnderway } from './workoutState';
+import { clearSpeech, refuseCommand, replyWithNotice, type Transition } from './transition';
+import { countProgressReps, getRemainingSec, isResting, isSetUnderway } from './workoutState';
 
 export function handleStart(transition: Transition): void {
   const { phase } = transition.state;
@@ -32,7 +32,7 @@ export function handlePause(transition: Transition): void {
 
   if (phase === 'announcing') pauseBeforeCountdown(transition, 'user');
   else pausePhase(transition, phase, 'user');
-  transition.cues.push({ type: 'clearSpeech' });
+  clearSpeech(transition);
   replyWithNotice(transition, 'paused');
 }
 
@@ -49,25 +49,29 @@ export function handleResume(transition: Transition): void {
 export function handleStop(transition: Transition): void {
   if (transition.state.phase === 'idle') return refuseCommand(transition, 'notCounting');
   stopCounting(transition);
-  transition.cues.push({ type: 'clearSpeech' });
+  clearSpeech(transition);
   replyWithNotice(transition, 'stopped');
 }
 
 export function handleSkipRest(transition: Transition): void {
-  if (!isResting(transition.state)) return refuseCommand(transition, 'notResting');
+  const { state, context } = transition;
+  if (!isResting(state)) return refuseCommand(transition, 'notResting');
   if (isSessionExpired(transition)) return beginExercise(transition);
 
   recordUserActivity(transition);
-  endRest(transition, transition.context.time.monotonicMs);
-  transition.cues.push({ type: 'clearSpeech' });
+  // Resuming makes the pause a part of the recorded rest.
+  if (state.pause) resumePhase(transition, state.pause);
+  endRest(transition, context.time.monotonicMs);
+  clearSpeech(transition);
   replyWithNotice(transition, 'countdownStarted');
 }
 
 export function handleAdvanceSet(transition: Transition): void {
   const { state, context } = transition;
   if (isResting(state)) handleSkipRest(transition);
-  else if (isSetUnderway(state)) endSet(transition, context.time.monotonicMs);
-  else refuseCommand(transition, 'noSetUnderway');
+  else if (!isSetUnderway(state)) refuseCommand(transition, 'noSetUnderway');
+  else if (isSessionExpired(transition)) beginExercise(transition);
+  else endSet(transition, context.time.monotonicMs);
 }
 
 export function handleFinish(transition: Transition): void {
@@ -76,20 +80,20 @@ export function handleFinish(transition: Transition): void {
 
   const nextSetIndex = state.setIndex + (countProgressReps(state.progress) > 0 ? 1 : 0);
   const session = closeSession(transition, 'now');
-  state.finished = session && { session, setIndex: nextSetIndex };
-  transition.cues.push({ type: 'clearSpeech' });
+  state.finished = session && { session, exerciseId: state.exercise?.id, setIndex: nextSetIndex };
+  clearSpeech(transition);
   replyWithNotice(transition, session ? 'workoutSaved' : 'nothingToSave');
 }
 
 export function handleNewSession(transition: Transition): void {
   const session = closeSession(transition, 'now');
-  transition.cues.push({ type: 'clearSpeech' });
+  clearSpeech(transition);
   if (session) replyWithNotice(transition, 'workoutSaved');
   replyWithNotice(transition, 'sessionStarted');
 }
 
 export function handleReportStatus({ state, context, announcements }: Transition): void {
-  const restRemainingSec = Math.ceil(getRemainingMs(state, context.time.monotonicMs) / 1000);
+  const restRemainingSec = getRemainingSec(state, context.time.monotonicMs);
   announcements.push({ type: 'status', state: { ...state }, restRemainingSec });
 }
 
@@ -98,6 +102,7 @@ function beginExercise(transition: Transition): void {
   if (isSessionExpired(transition)) closeSession(transition, 'lastSet');
   if (!state.session) openSession(transition);
   recordUserActivity(transition);
+  clearSpeech(transition);
   startAnnouncement(transition, { type: 'readBack', state: { ...state } });
 }
 

@@ -18,22 +18,26 @@ const STALL_THRESHOLD_MS = 2000;
 /** A cue later than this would mislead, so it is dropped. */
 const STALE_CUE_THRESHOLD_MS = 500;
 
-/** Remaining times are whole seconds; this absorbs floating-point error when they are compared. */
+/** Keeps floating-point error from making a deadline that is due look as if it were still ahead. */
 const TOLERANCE_MS = 0.001;
 
 /** Handles every deadline up to the current time, in order. */
 export function handleDueDeadlines(transition: Transition): void {
   const { state, context } = transition;
   while (isRunning(state)) {
+    // Only a rest runs during a call, whichever deadline or command has ended it.
+    if (state.isCallActive && state.phase !== 'rest')
+      return pauseBeforeCountdown(transition, 'call');
+
     const latenessMs = context.time.monotonicMs - state.interval.deadlineMs;
     if (latenessMs < -TOLERANCE_MS) return;
 
-    const isAudible = latenessMs <= STALE_CUE_THRESHOLD_MS && !state.isCallActive;
+    const isOnTime = latenessMs <= STALE_CUE_THRESHOLD_MS;
     if (latenessMs > STALL_THRESHOLD_MS) handleStall(transition);
     else if (state.phase === 'announcing') startCountdown(transition, context.time.monotonicMs);
-    else if (state.phase === 'countdown') handleCountdownDeadline(transition, isAudible);
-    else if (state.phase === 'work') handleRepDeadline(transition, isAudible);
-    else handleRestDeadline(transition, isAudible);
+    else if (state.phase === 'countdown') handleCountdownDeadline(transition, isOnTime);
+    else if (state.phase === 'work') handleRepDeadline(transition, isOnTime);
+    else handleRestDeadline(transition, isOnTime);
   }
 }
 
@@ -52,18 +56,18 @@ function getSecondsAfterDeadline({ state }: Transition): number {
   return Math.round((state.interval.endMs - state.interval.deadlineMs) / 1000);
 }
 
-function handleCountdownDeadline(transition: Transition, isAudible: boolean): void {
+function handleCountdownDeadline(transition: Transition, isOnTime: boolean): void {
   const { state, cues } = transition;
   const remainingSec = getSecondsAfterDeadline(transition);
   if (remainingSec === 0) {
-    if (isAudible) cues.push({ type: 'sound', name: 'start' });
+    if (isOnTime) cues.push({ type: 'sound', name: 'start' });
     return startRep(transition, state.interval.endMs);
   }
-  if (isAudible) cues.push({ type: 'number', value: remainingSec });
+  if (isOnTime) cues.push({ type: 'number', value: remainingSec });
   state.interval = { ...state.interval, deadlineMs: state.interval.deadlineMs + 1000 };
 }
 
-function handleRepDeadline(transition: Transition, isAudible: boolean): void {
+function handleRepDeadline(transition: Transition, isOnTime: boolean): void {
   const { state, context } = transition;
   const { startMs, endMs } = state.interval;
   const { epochMs } = context.time;
@@ -74,7 +78,7 @@ function handleRepDeadline(transition: Transition, isAudible: boolean): void {
     lastRepAt: epochMs,
   };
   updateSession(transition, { lastActivityAt: epochMs });
-  if (isAudible) addRepCues(transition);
+  if (isOnTime) addRepCues(transition);
 
   if (state.progress.repIndex >= state.parameters.reps) endSide(transition, endMs);
   else startRep(transition, endMs);
@@ -94,16 +98,15 @@ function addRepCues({ state, cues, announcements }: Transition): void {
   }
 }
 
-function handleRestDeadline(transition: Transition, isAudible: boolean): void {
+function handleRestDeadline(transition: Transition, isOnTime: boolean): void {
   const { state, cues, announcements } = transition;
   const remainingSec = getSecondsAfterDeadline(transition);
   if (remainingSec === 0) {
     endRest(transition, state.interval.endMs);
-    if (state.isCallActive) pauseBeforeCountdown(transition, 'call');
-    else if (state.isRecoveryPending) pauseBeforeCountdown(transition, 'interruption');
+    if (state.isRecoveryPending) pauseBeforeCountdown(transition, 'interruption');
     return;
   }
-  if (isAudible && remainingSec <= FINAL_SECOND_COUNT) cues.push({ type: 'sound', name: 'tick' });
-  else if (isAudible) announcements.push({ type: 'timeRemaining', durationSec: remainingSec });
+  if (isOnTime && remainingSec <= FINAL_SECOND_COUNT) cues.push({ type: 'sound', name: 'tick' });
+  else if (isOnTime) announcements.push({ type: 'timeRemaining', durationSec: remainingSec });
   scheduleRestCue(transition, state.interval.deadlineMs);
 }

@@ -2,7 +2,13 @@
 import type { Exercise } from '../exercises/exercise';
 import { findNextExercise } from './exerciseQueue';
 import { stopCounting, updateSession } from './session';
-import { announceNotice, refuseCommand, replyWithNotice, type Transition } from './transition';
+import {
+  announceNotice,
+  clearSpeech,
+  refuseCommand,
+  replyWithNotice,
+  type Transition,
+} from './transition';
 import type { LoadedExercise } from './workoutState';
 
 export function loadExercise(transition: Transition, exerciseId: string): void {
@@ -14,7 +20,10 @@ export function loadExercise(transition: Transition, exerciseId: string): void {
   if (state.queue?.kind !== 'plan')
     state.queue = { kind: 'category', categoryId: exercise.categoryId };
   const isAlreadyUnderway = state.exercise?.id === exerciseId && state.phase !== 'idle';
-  if (!isAlreadyUnderway) replaceExercise(transition, exercise);
+  if (!isAlreadyUnderway) {
+    clearSpeech(transition);
+    replaceExercise(transition, exercise);
+  }
   transition.replies.push({ type: 'exerciseLoaded', names: exercise.names });
 }
 
@@ -27,6 +36,7 @@ export function advanceExercise(transition: Transition): void {
 export function loadCounter(transition: Transition): void {
   const { state, context } = transition;
   if (state.exercise) {
+    clearSpeech(transition);
     stopCounting(transition);
     state.exercise = null;
     state.queue = null;
@@ -61,10 +71,10 @@ export function refreshExercise(transition: Transition): void {
     return;
   }
 
+  state.exercise = { ...state.exercise, names: exercise.names };
+  // Loading resets the user's values, which a new name alone must not do.
   const isEdited = JSON.stringify(copyExercise(exercise)) !== JSON.stringify(state.exercise);
-  if (!isEdited) return;
-  if (state.phase === 'idle') loadExercise(transition, exercise.id);
-  else state.exercise = { ...state.exercise, names: exercise.names };
+  if (isEdited && state.phase === 'idle') loadExercise(transition, exercise.id);
 }
 
 function replaceExercise(transition: Transition, exercise: Exercise): void {

@@ -3,9 +3,15 @@
 import { findRestDeadlineMs } from './cueSchedule';
 import { completeExercise } from './exerciseRules';
 import type { Message } from './messages';
-import { recordRest, saveSet } from './session';
-import type { Transition } from './transition';
-import { createInterval, type Interval, type Pause, type Phase } from './workoutState';
+import { isSessionExpired, recordRest, saveSet, stopCounting } from './session';
+import { clearSpeech, type Transition } from './transition';
+import {
+  createInterval,
+  getPositionMs,
+  type Interval,
+  type Pause,
+  type Phase,
+} from './workoutState';
 
 /** The countdown starts after this long even if the announcement never reports completion. */
 const ANNOUNCEMENT_TIMEOUT_MS = 15_000;
@@ -46,16 +52,26 @@ export function endSide(transition: Transition, endMs: number): void {
   startAnnouncement(transition, { type: 'notice', notice: 'switchSides' });
 }
 
+/** Ends the side on a command. A set left paused until its workout expired is only saved. */
+export function endSideEarly(transition: Transition): void {
+  if (isSessionExpired(transition)) stopCounting(transition);
+  else endSide(transition, transition.context.time.monotonicMs);
+}
+
 export function endSet(transition: Transition, endMs: number): void {
   const { state } = transition;
   saveSet(transition);
   state.setIndex += 1;
   if (state.setIndex >= state.parameters.sets) return completeExercise(transition);
 
-  const { restSec } = state.parameters;
-  enterPhase(transition, 'rest', createInterval(endMs, restSec * 1000));
-  scheduleRestCue(transition, endMs);
-  transition.announcements.push({ type: 'restStarted', durationSec: restSec });
+  startRest(transition, endMs);
+  transition.announcements.push({ type: 'restStarted', durationSec: state.parameters.restSec });
+}
+
+export function startRest(transition: Transition, startMs: number): void {
+  const durationMs = transition.state.parameters.restSec * 1000;
+  enterPhase(transition, 'rest', createInterval(startMs, durationMs));
+  scheduleRestCue(transition, startMs);
 }
 
 export function scheduleRestCue({ state, context }: Transition, afterMs: number): void {
@@ -71,8 +87,9 @@ export function endRest(transition: Transition, endMs: number): void {
 /** Moves the end of the current rest. The rest ends now if that much has already elapsed. */
 export function resizeRest(transition: Transition, durationMs: number): void {
   const { state, context } = transition;
-  const positionMs = state.pause?.startMs ?? context.time.monotonicMs;
+  const positionMs = getPositionMs(state, context.time.monotonicMs);
   const endMs = state.interval.startMs + durationMs;
+  clearSpeech(transition);
   if (endMs > positionMs) {
     state.interval = { ...state.interval, endMs };
     return scheduleRestCue(transition, positionMs);

@@ -4,10 +4,10 @@ import { handleResume } from './controlRules';
 import { handleDueDeadlines } from './deadlineRules';
 import { loadExercise, refreshExercise } from './exerciseRules';
 import { restoreLiveState, type LiveState } from './liveState';
-import { pauseBeforeCountdown, startCountdown } from './phaseRules';
+import { pauseBeforeCountdown, scheduleRestCue, startCountdown } from './phaseRules';
 import { closeSession, reopenSession } from './session';
 import type { Transition, WorkoutContext, WorkoutEffects } from './transition';
-import { isResting, type ExerciseQueue, type WorkoutState } from './workoutState';
+import { getPositionMs, isResting, type ExerciseQueue, type WorkoutState } from './workoutState';
 
 export type WorkoutEvent =
   | { type: 'timeout' }
@@ -16,6 +16,7 @@ export type WorkoutEvent =
   | { type: 'announcementEnded' }
   | { type: 'callChanged'; isActive: boolean }
   | { type: 'catalogChanged' }
+  | { type: 'reminderIntervalChanged' }
   | { type: 'relaunched'; liveState: LiveState }
   | { type: 'recoveryAccepted' }
   | { type: 'recoveryDeclined' }
@@ -33,7 +34,15 @@ export function reduceWorkout(
   handleDueDeadlines(transition);
   applyEvent(transition, event);
   handleDueDeadlines(transition);
-  return { state: transition.state, effects };
+  return {
+    state: transition.state,
+    effects: transition.state.isCallActive ? silenceEffects(effects) : effects,
+  };
+}
+
+/** Nothing sounds during a call. The replies remain, for the caption of a button. */
+function silenceEffects(effects: WorkoutEffects): WorkoutEffects {
+  return { ...effects, cues: [{ type: 'clearSpeech' }], announcements: [] };
 }
 
 function applyEvent(transition: Transition, event: WorkoutEvent): void {
@@ -54,6 +63,10 @@ function applyEvent(transition: Transition, event: WorkoutEvent): void {
       return handleCall(transition, event.isActive);
     case 'catalogChanged':
       return refreshExercise(transition);
+    case 'reminderIntervalChanged':
+      if (isResting(state))
+        scheduleRestCue(transition, getPositionMs(state, context.time.monotonicMs));
+      return;
     case 'relaunched':
       return restoreLiveState(transition, event.liveState);
     case 'recoveryAccepted':
@@ -69,11 +82,10 @@ function applyEvent(transition: Transition, event: WorkoutEvent): void {
   }
 }
 
-/** A call silences the cues and pauses counting. A rest keeps running. */
+/** After a call, a set continues with a countdown, even if the user had already paused it. */
 function handleCall(transition: Transition, isActive: boolean): void {
   const { state } = transition;
   state.isCallActive = isActive;
-  if (!isActive) return;
-  transition.cues.push({ type: 'clearSpeech' });
-  if (state.phase !== 'idle' && !isResting(state)) pauseBeforeCountdown(transition, 'call');
+  if (isActive && state.phase !== 'idle' && !isResting(state))
+    pauseBeforeCountdown(transition, 'call');
 }

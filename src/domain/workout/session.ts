@@ -7,6 +7,7 @@ import {
   countProgressReps,
   EMPTY_PROGRESS,
   getCountMode,
+  getPositionMs,
   isResting,
   type Session,
 } from './workoutState';
@@ -74,9 +75,10 @@ export function closeSession(transition: Transition, endTime: 'now' | 'lastSet')
 /** Undoes the last finish, unless another workout has started since. */
 export function reopenSession({ state, writes }: Transition): void {
   if (!state.finished) return;
-  const { session, setIndex } = state.finished;
+  const { session, exerciseId, setIndex } = state.finished;
+  const hasSetLeft = exerciseId === state.exercise?.id && setIndex < state.parameters.sets;
   state.session = session;
-  state.setIndex = setIndex < state.parameters.sets ? setIndex : 0;
+  state.setIndex = hasSetLeft ? setIndex : 0;
   state.finished = null;
   writes.push({
     type: 'updateWorkout',
@@ -133,10 +135,11 @@ export function updateLastSet(transition: Transition, changes: Partial<SetRecord
   updateSession(transition, { lastSet: set });
 }
 
-/** Adds the rest that is ending to the set before it. It adds, as a skipped set has no record. */
+/** Adds the ending rest to the last saved set, which several rests can follow if a set is skipped. */
 export function recordRest(transition: Transition): void {
-  const { interval, pause, session } = transition.state;
-  const endMs = Math.min(interval.endMs, pause?.startMs ?? transition.context.time.monotonicMs);
+  const { state, context } = transition;
+  const { interval, session } = state;
+  const endMs = Math.min(interval.endMs, getPositionMs(state, context.time.monotonicMs));
   const restSec = Math.round((endMs - interval.startMs + interval.pausedMs) / 1000);
   updateLastSet(transition, { restSec: (session?.lastSet?.restSec ?? 0) + restSec });
 }

@@ -1,7 +1,9 @@
 import type { Catalog } from '../exercises/exercise';
 import type { SetRecord, Workout } from '../history/workoutRecords';
+import { isInRange, type Range } from '../range';
 import type { Settings } from '../settings';
 import type { Message, Notice, Refusal } from './messages';
+import type { ParameterName } from './parameters';
 import type { WorkoutState } from './workoutState';
 
 export interface Time {
@@ -59,6 +61,23 @@ export function refuseCommand(transition: Transition, refusal: Refusal): void {
   transition.replies.push({ type: 'refusal', refusal });
 }
 
+/** Returns false, after replying with `range`, when `value` is outside it. */
+export function checkRange(
+  transition: Transition,
+  name: ParameterName | 'loadKg',
+  value: number,
+  range: Range,
+): boolean {
+  if (isInRange(value, range)) return true;
+  transition.replies.push({ type: 'outOfRange', name, range });
+  return false;
+}
+
 export function announceNotice(transition: Transition, notice: Notice): void {
   transition.announcements.push({ type: 'notice', notice });
+}
+
+/** Stops the current sentence and drops the queued ones, which this transition has made wrong. */
+export function clearSpeech(transition: Transition): void {
+  transition.cues.push({ type: 'clearSpeech' });
 }

@@ -22,7 +22,7 @@ export type ExerciseQueue =
 export interface Session {
   workoutId: string;
   startedAt: number;
-  /** The last start, resume or rep. Changing a setting is not activity. */
+  /** The last start, resume, skipped rest or rep. Changing a setting is not activity. */
   lastActivityAt: number;
   savedSetCount: number;
   lastSet: SetRecord | null;
@@ -75,7 +75,7 @@ export interface WorkoutState {
   /** True from a relaunch until the user answers "Resume workout?". */
   isRecoveryPending: boolean;
   /** The workout that was just finished, kept so that a misheard "finish" can be undone. */
-  finished: { session: Session; setIndex: number } | null;
+  finished: { session: Session; exerciseId: string | undefined; setIndex: number } | null;
 }
 
 export const EMPTY_PROGRESS: SetProgress = {
@@ -135,8 +135,18 @@ export function getSetCount({ parameters, setIndex }: WorkoutState): number {
   return Math.max(parameters.sets, setIndex + 1);
 }
 
-export function getRemainingMs({ interval, pause }: WorkoutState, nowMs: number): number {
-  return Math.max(0, interval.endMs - (pause?.startMs ?? nowMs));
+/** Returns the time that the interval has reached, which stands still during a pause. */
+export function getPositionMs({ pause }: WorkoutState, nowMs: number): number {
+  return pause?.startMs ?? nowMs;
+}
+
+export function getRemainingMs(state: WorkoutState, nowMs: number): number {
+  return Math.max(0, state.interval.endMs - getPositionMs(state, nowMs));
+}
+
+/** Rounds up, as a timer's display does. */
+export function getRemainingSec(state: WorkoutState, nowMs: number): number {
+  return Math.ceil(getRemainingMs(state, nowMs) / 1000);
 }
 
 /** Returns when the reducer next needs a 'timeout' event, or null when it needs none. */

@@ -1,5 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { getRemainingMs, type WorkoutState } from '../../domain/workout/workoutState';
+import {
+  getRemainingMs,
+  getRemainingSec,
+  type WorkoutState,
+} from '../../domain/workout/workoutState';
 import type { CancelTimeout } from '../../services/clock';
 import { useAppStores } from '../useAppStores';
 
@@ -27,7 +31,5 @@ export function useRemainingSec(workout: WorkoutState): number {
     [clock, workout],
   );
 
-  return useSyncExternalStore(subscribe, () =>
-    Math.ceil(getRemainingMs(workout, clock.getMonotonicMs()) / 1000),
-  );
+  return useSyncExternalStore(subscribe, () => getRemainingSec(workout, clock.getMonotonicMs()));
 }

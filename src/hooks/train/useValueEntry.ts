@@ -69,7 +69,7 @@ export function useValueEntry(): (name: EntryName) => ValueEntry {
         range: PARAMETER_LIMITS.reps,
         kind: isTimed ? 'duration' : 'integer',
         presets: listNeighbors(repsDone, isTimed ? 5 : 1, PARAMETER_LIMITS.reps),
-        createCommand: (value) => ({ type: 'correctLastSet', value }),
+        createCommand: (value) => ({ type: 'correctLastSet', value, targetsSavedSet: true }),
       };
     }
     const isTime = name === 'reps' && getCountMode(workout) === 'seconds';

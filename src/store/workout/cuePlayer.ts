@@ -1,13 +1,12 @@
 import type { i18n as I18n } from 'i18next';
-import type { Message } from '../../domain/workout/messages';
-import { isRejection } from '../../domain/workout/messages';
+import { isRejection, type Message } from '../../domain/workout/messages';
 import type { Cue, WorkoutEffects } from '../../domain/workout/transition';
 import { formatMessages, type MessageStyle } from '../../i18n/formatMessage';
 import type { Services } from '../../services/services';
-import type { SpeechQueue } from '../../services/speechQueue';
+import type { SentencePriority, SpeechQueue } from '../../services/speechQueue';
 import type { SettingsStore } from '../settingsStore';
 
-/** What caused a transition. 'system' covers timeouts, calls and recovery. */
+/** What caused a transition. 'system' covers everything that is not a command. */
 export type EventSource = 'voice' | 'button' | 'system';
 
 export interface CuePlayer {
@@ -53,11 +52,20 @@ export function createCuePlayer({
       const messages = source === 'voice' ? mergeMessages(effects) : effects.announcements;
       if (messages.length === 0) return;
       const text = formatText(messages, 'speech');
-      const isAnswer = source !== 'system' || messages.some(isReadBack);
-      if (text !== '') await speechQueue.speakSentence(text, isAnswer ? 'reply' : 'reminder');
+      if (text !== '') await speechQueue.speakSentence(text, getPriority(messages, source));
     },
     formatCaption: (effects) => formatText(mergeMessages(effects), 'caption'),
   };
+}
+
+function getPriority(messages: Message[], source: EventSource): SentencePriority {
+  if (source !== 'system' || messages.some(isReadBack)) return 'reply';
+  return messages.every(isTimeReminder) ? 'reminder' : 'announcement';
+}
+
+function isTimeReminder(message: Message): boolean {
+  if (message.type === 'notice') return message.notice === 'halfway';
+  return message.type === 'timeRemaining' || message.type === 'timeElapsed';
 }
 
 function isReadBack({ type }: Message): boolean {
@@ -66,8 +74,9 @@ function isReadBack({ type }: Message): boolean {
 
 /** An utterance gets one echo. The read-back already repeats every accepted setting. */
 function mergeMessages({ replies, announcements }: WorkoutEffects): Message[] {
-  return [
-    ...(announcements.some(isReadBack) ? replies.filter(isRejection) : replies),
-    ...announcements,
-  ];
+  if (!announcements.some(isReadBack)) return [...replies, ...announcements];
+  const otherReplies = replies.filter(
+    (reply) => isRejection(reply) || reply.type === 'setCorrected',
+  );
+  return [...otherReplies, ...announcements];
 }

@@ -15,6 +15,7 @@ import {
 import type { CancelTimeout } from '../../services/clock';
 import type { ToastStore } from '../toastStore';
 import { createCuePlayer, type CuePlayerDependencies, type EventSource } from './cuePlayer';
+import { createKeepAwakeUpdater } from './keepAwakeUpdater';
 import { watchLatestLoads, type LatestLoadsDependencies } from './latestLoads';
 import { createWorkoutWriter } from './workoutWriter';
 
@@ -54,6 +55,7 @@ export async function createWorkoutStore(dependencies: WorkoutDependencies): Pro
   const liveState = await database.read(findLiveState);
   const getLatestLoads = await watchLatestLoads(dependencies);
   const cuePlayer = createCuePlayer(dependencies);
+  const updateKeepAwake = createKeepAwakeUpdater(services);
   const enqueueWrites = createWorkoutWriter({
     database,
     clock,
@@ -109,8 +111,7 @@ export async function createWorkoutStore(dependencies: WorkoutDependencies): Pro
     }
     if (!state.exercise && state.parameters !== previous.parameters)
       saveCounterParameters(state.parameters);
-    if (!state.session !== !previous.session)
-      services.keepAwake.setKeepAwake(state.session !== null);
+    updateKeepAwake(state);
     return effects;
   }
 
@@ -140,6 +141,10 @@ export async function createWorkoutStore(dependencies: WorkoutDependencies): Pro
   }
 
   catalogStore.subscribe(() => dispatchEvent({ type: 'catalogChanged' }));
+  settingsStore.subscribe(({ settings }, previous) => {
+    if (settings.reminderEverySec !== previous.settings.reminderEverySec)
+      dispatchEvent({ type: 'reminderIntervalChanged' });
+  });
   if (liveState) {
     dispatchEvent({ type: 'relaunched', liveState });
     const hasNothingToResume = liveState.phase === 'idle' && liveState.session.savedSetCount === 0;

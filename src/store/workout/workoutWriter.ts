@@ -2,6 +2,7 @@ import type { Database, SqlConnection } from '../../db/database';
 import { replaceLiveState } from '../../db/repositories/liveStateRepository';
 import { insertSet, updateSet } from '../../db/repositories/setRepository';
 import {
+  advanceWorkoutVersion,
   deleteWorkout,
   insertWorkout,
   updateWorkout,
@@ -75,14 +76,15 @@ async function applyWrite(
     case 'insertWorkout':
       return insertWorkout(connection, write.workout);
     case 'updateWorkout':
-      return updateWorkout(connection, write.workoutId, { ...write.changes, updatedAt });
+      await updateWorkout(connection, write.workoutId, write.changes);
+      return advanceWorkoutVersion(connection, write.workoutId, updatedAt);
     case 'deleteWorkout':
       return deleteWorkout(connection, write.workoutId);
     case 'insertSet':
       await insertSet(connection, write.set);
-      return updateWorkout(connection, write.set.workoutId, { updatedAt });
+      return advanceWorkoutVersion(connection, write.set.workoutId, updatedAt);
     case 'updateSet':
       await updateSet(connection, write.set.id, write.set);
-      return updateWorkout(connection, write.set.workoutId, { updatedAt });
+      return advanceWorkoutVersion(connection, write.set.workoutId, updatedAt);
   }
 }

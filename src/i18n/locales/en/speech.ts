@@ -1,5 +1,5 @@
-// No sentence ends in a command word: the listening loop discards a transcript that repeats the
-// end of a sentence as the app's own echo.
+// No sentence may end in a command that the user could give next, such as "ready" or "next": the
+// listening loop discards a transcript that repeats the end of a sentence as the app's own echo.
 export const speech = {
   sentenceSeparator: '. ',
   seconds_one: '{{value}} second',
@@ -21,11 +21,11 @@ export const speech = {
   volume: '{{sets}} of {{amount}}',
   remaining: '{{amount}} left',
   currentSet: 'Set {{setNumber}} of {{setCount}}',
-  nextSet: 'Set {{setNumber}} of {{setCount}} is next',
+  nextSet: 'Set {{setNumber}} of {{setCount}} is coming up',
   idleStatus: 'Ready when you are',
   setCorrected: 'Saved as {{amount}}',
   exerciseLoaded: '{{name}} loaded',
-  nextExercise: 'Done. Up next: {{name}}. Say start when you’re ready',
+  nextExercise: 'Done. Up next: {{name}}. Say start when you like',
   notices: {
     paused: 'Paused',
     resumed: 'Resuming',
@@ -35,7 +35,7 @@ export const speech = {
     loadRemoved: 'Weight removed',
     workoutSaved: 'Workout saved',
     nothingToSave: 'No sets to save',
-    sessionStarted: 'New session ready',
+    sessionStarted: 'New session opened',
     switchSides: 'Switch sides',
     halfway: 'Halfway',
     exerciseDone: 'That was the last set. Good work',
