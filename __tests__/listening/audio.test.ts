@@ -120,8 +120,16 @@ describe('calls', () => {
     const app = await createAppWithMicrophoneOn();
     app.audioSession.setCallActive(true);
     await app.clock.advanceTime(20 * 60_000);
-    expect(app.getVoice().status).toBe('off');
     expect(app.getSpokenTexts()).toEqual([]);
+  });
+
+  it('listens again after a call that outlasts the idle timeout', async () => {
+    const app = await createAppWithMicrophoneOn();
+    app.audioSession.setCallActive(true);
+    await app.clock.advanceTime(20 * 60_000);
+    app.audioSession.setCallActive(false);
+    await app.clock.advanceTime(1000);
+    expect(app.recognizer.isListening()).toBe(true);
   });
 });
 

@@ -167,3 +167,43 @@ it('obeys the same words once the echo can no longer be audible', async () => {
   await app.sayText('count 20');
   expect(app.getWorkout().parameters.reps).toBe(20);
 });
+
+describe('the interim echo "8 reps" of "Saved as 8 reps"', () => {
+  /** `finishTranscript` appends to the session's transcript, which only a restart empties. */
+  async function createAppHearingEcho() {
+    const app = await createAppWithMicrophoneOn();
+    await app.countToRep(1);
+    app.pressButtons({ type: 'stopCounting' });
+    await app.sayText('I did 8');
+    await app.sayText('8 reps', false);
+    let transcript = '8 reps';
+    app.recognizer.subscribe(({ type }) => {
+      if (type === 'start') transcript = '';
+    });
+    await app.clock.advanceTime(2000);
+    return { app, finishTranscript: (text: string) => app.sayText(`${transcript} ${text}`.trim()) };
+  }
+
+  it('changes nothing when its final result arrives 2 s later', async () => {
+    const { app, finishTranscript } = await createAppHearingEcho();
+    await finishTranscript('');
+    expect(app.getWorkout().parameters.reps).toBe(20);
+  });
+
+  it('does not join the next command', async () => {
+    const { app, finishTranscript } = await createAppHearingEcho();
+    await finishTranscript('start');
+    expect(app.voiceCommands.at(-1)).toEqual([{ type: 'startCounting' }]);
+  });
+});
+
+it.each(['squats, 1 set of 1, start', 'new session'])(
+  'obeys "ready" as soon as the answer to "%s" ends',
+  async (setupText) => {
+    const app = await createAppWithMicrophoneOn();
+    await app.sayText(setupText);
+    await app.waitUntil(() => app.getWorkout().phase === 'idle' && !app.speaker.isSpeaking());
+    await app.sayText('ready');
+    expect(app.voiceCommands.slice(1)).toEqual([[{ type: 'startCounting' }]]);
+  },
+);

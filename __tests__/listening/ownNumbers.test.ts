@@ -166,6 +166,15 @@ describe('during a set', () => {
     expect(app.getSpokenTexts().slice(-2)).toEqual(['2', '4']);
   });
 
+  it('takes "2 sets" as said when a sentence has followed rep 2', async () => {
+    const app = await createAppWithMicrophoneOn();
+    await app.sayText('count 2, start');
+    await app.waitUntil(() => app.getWorkout().phase === 'rest');
+    await app.clock.advanceTime(10_000);
+    await app.sayText('2 sets');
+    expect(app.getWorkout().parameters.sets).toBe(2);
+  });
+
   it('does not let its own numbers delay a commit', async () => {
     const app = await createAppWithMicrophoneOn();
     await app.countToRep(5);

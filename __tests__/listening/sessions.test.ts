@@ -211,6 +211,15 @@ describe('idle timeout', () => {
     expect(app.getSpokenTexts().at(-1)).toContain('microphone is now off');
   });
 
+  it('is not restarted by the retries of a failed write', async () => {
+    const app = await createAppWithMicrophoneOn();
+    await app.countToRep(1);
+    app.services.databaseFaults.failsWrites = true;
+    app.pressButtons({ type: 'pauseCounting' });
+    await app.clock.advanceTime(16 * 60_000);
+    expect(app.getVoice().status).toBe('off');
+  });
+
   it('does not run while the workout is counting, and runs while it is paused', async () => {
     const app = await createAppWithMicrophoneOn();
     await app.sayText('count 999, start');

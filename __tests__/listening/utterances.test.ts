@@ -199,6 +199,44 @@ describe('rest cues', () => {
     expect(app.getSpokenTexts().slice(-2)).toEqual(['Count 12', '30 seconds left']);
   });
 
+  it.each(['add 30 seconds', 'rest 2 minutes', 'push-ups', '1 set'])(
+    'drops a held reminder that "%s" makes wrong',
+    async (text) => {
+      const app = await createRestingApp();
+      await app.clock.advanceTime(29_500);
+      await app.sayText(text, false);
+      await app.clock.advanceTime(6000);
+      expect(app.getSpokenTexts()).not.toContain('30 seconds left');
+    },
+  );
+
+  it('announces the rest through endless chatter that holds a command word', async () => {
+    const app = await createAppWithMicrophoneOn();
+    await app.sayText('count 1, start');
+    await app.waitUntil(() => app.getWorkout().phase === 'work');
+    for (let count = 1; count <= 20; count++) {
+      app.recognizer.emitTranscript(`we stop ${'blah '.repeat(count)}`, { isFinal: false });
+      await app.clock.advanceTime(400);
+    }
+    expect(app.getSpokenTexts()).toContain('Rest 1 minute');
+  });
+
+  it('keeps the rest when "next set" is begun before the last rep and committed after it', async () => {
+    const app = await createAppWithMicrophoneOn();
+    await app.countToRep(19);
+    await app.clock.advanceTime(1500);
+    await app.sayText('next set', false);
+    await app.clock.advanceTime(2000);
+    expect(app.getWorkout().phase).toBe('rest');
+  });
+
+  it('skips the rest when "next set" is begun during it', async () => {
+    const app = await createRestingApp();
+    await app.clock.advanceTime(3000);
+    await app.sayText('next set');
+    expect(app.getWorkout().phase).toBe('countdown');
+  });
+
   it('speaks a reminder through endless chatter', async () => {
     const app = await createRestingApp();
     await app.clock.advanceTime(29_500);

@@ -26,6 +26,8 @@ export interface HeardSpeech {
   hasKeyword: boolean;
   /** One word at the time of a rep number, which the recogniser may have misheard. */
   canBeOwnNumber: boolean;
+  /** The end of the app's own sentence. */
+  isSentenceEcho: boolean;
   interpretation: Interpretation;
 }
 
@@ -41,15 +43,14 @@ export function interpretTranscripts(
   [transcript, ...alternatives]: readonly string[],
   vocabulary: Vocabulary,
   context: TranscriptContext,
-): HeardSpeech | 'onlyNumbers' | 'sentenceEcho' {
+): HeardSpeech | 'onlyNumbers' {
   const speech = interpretTranscript(transcript, vocabulary, context);
+  if (speech === 'onlyNumbers' || speech.isSentenceEcho) return speech;
   // A keyword that did not parse can be negated ("don't stop"), and an alternative can lose that.
-  if (typeof speech === 'string' || speech.hasKeyword || speech.interpretation.type !== 'none') {
-    return speech;
-  }
+  if (speech.hasKeyword || speech.interpretation.type !== 'none') return speech;
   for (const alternative of alternatives) {
     const candidate = interpretTranscript(alternative, vocabulary, context);
-    if (typeof candidate !== 'string' && candidate.interpretation.type !== 'none') return candidate;
+    if (candidate !== 'onlyNumbers' && candidate.interpretation.type !== 'none') return candidate;
   }
   return speech;
 }
@@ -58,7 +59,7 @@ function interpretTranscript(
   transcript: string,
   vocabulary: Vocabulary,
   context: TranscriptContext,
-): HeardSpeech | 'onlyNumbers' | 'sentenceEcho' {
+): HeardSpeech | 'onlyNumbers' {
   const { recentSentence, isMicrophoneNearSpeaker } = context;
   const separated = separateOwnNumbers(transcript, vocabulary.language, context);
   if (!separated) return 'onlyNumbers';
@@ -66,7 +67,7 @@ function interpretTranscript(
   const texts = separated.readings.map(({ text }) => text);
   const isEcho = (text: string): boolean =>
     recentSentence !== null && isSentenceEcho(text, recentSentence, vocabulary);
-  if ([transcript, ...texts].some(isEcho)) return 'sentenceEcho';
+  if ([transcript, ...texts].some(isEcho)) return createEcho(transcript);
 
   const words = splitWords(texts[texts.length - 1]).map((word) => word.text);
   const hasKeyword = containsCommandKeyword(texts[0], vocabulary);
@@ -78,6 +79,19 @@ function interpretTranscript(
     stableText: words.join(' '),
     hasKeyword,
     canBeOwnNumber: isMicrophoneNearSpeaker && overlapsNumber && words.length === 1 && !hasKeyword,
+    isSentenceEcho: false,
+  };
+}
+
+/** An echo is committed like any speech, to no effect, so that it leaves the transcript. */
+function createEcho(text: string): HeardSpeech {
+  return {
+    text,
+    stableText: text,
+    hasKeyword: false,
+    canBeOwnNumber: false,
+    isSentenceEcho: true,
+    interpretation: { type: 'none' },
   };
 }
 

@@ -8,7 +8,7 @@ export type RecognitionProblem =
 /** 'closing' waits for the recogniser's 'end', because a start before it fails as busy. */
 type SessionStatus = 'closed' | 'starting' | 'open' | 'closing';
 
-/** Speech of the user that is not committed yet. */
+/** Speech that is not committed yet. */
 export interface PendingUtterance extends HeardSpeech {
   firstResultMs: number;
   /** When the transcript will have been stable for long enough. */
@@ -66,7 +66,12 @@ export type RecognitionEvent =
 
 /** What the user must be told, or what must happen to the workout. */
 export type RecognitionOutcome =
-  | { type: 'speech'; text: string; interpretation: Exclude<Interpretation, { type: 'none' }> }
+  | {
+      type: 'speech';
+      text: string;
+      firstResultMs: number;
+      interpretation: Exclude<Interpretation, { type: 'none' }>;
+    }
   /** "Didn't catch that". `text` is empty after a recogniser error. */
   | { type: 'miss'; text: string; isSpoken: boolean }
   | { type: 'problem'; problem: RecognitionProblem; hasStopped: boolean }
@@ -110,4 +115,8 @@ export const INITIAL_RECOGNITION_STATE: RecognitionState = {
 
 export function reportOutcome(draft: RecognitionDraft, outcome: RecognitionOutcome): void {
   draft.effects.push({ type: 'report', outcome });
+}
+
+export function restartIdleTimeout({ state, nowMs }: RecognitionDraft): void {
+  if (state.idleSinceMs !== null) state.idleSinceMs = nowMs;
 }

@@ -2,7 +2,7 @@ import type { WorkoutCommand } from '../workout/commands';
 import { interpretTranscripts, type Interpretation } from './interpretTranscripts';
 import type { Vocabulary } from './parser/createVocabulary';
 import { abortSession, clearTranscript, NUMBER_ECHO_WINDOW_MS } from './recognitionSession';
-import { reportOutcome, type RecognitionDraft } from './recognitionState';
+import { reportOutcome, restartIdleTimeout, type RecognitionDraft } from './recognitionState';
 
 const STABLE_DURATION_MS = 1000;
 /** For commands that are urgent and harmless to undo. */
@@ -52,7 +52,7 @@ function updateUtterance(
   });
   // Some iPhones restart the transcript after a pause, without a final result for the old text.
   if (speech === 'onlyNumbers' && previous?.interpretation.type === 'commands') return;
-  if (speech === 'onlyNumbers' || speech === 'sentenceEcho') {
+  if (speech === 'onlyNumbers') {
     state.utterance = null;
     state.remindersHeldUntilMs = null;
     return;
@@ -87,16 +87,16 @@ export function commitUtterance(draft: RecognitionDraft, isFinal = false): void 
   if (isFinal || utterance) clearTranscript(draft);
   if (!utterance) return;
 
-  const { text, interpretation } = utterance;
+  const { text, firstResultMs, interpretation } = utterance;
   state.numbersMutedUntilMs = null;
   if (interpretation.type === 'none') {
-    if (!utterance.canBeOwnNumber) reportMiss(draft, text);
+    if (!utterance.canBeOwnNumber && !utterance.isSentenceEcho) reportMiss(draft, text);
     if (isFinal) return;
   } else {
     if (interpretation.type === 'commands') state.spokenMissCount = 0;
-    if (state.idleSinceMs !== null) state.idleSinceMs = draft.nowMs;
+    restartIdleTimeout(draft);
     state.isRequestingRepeat = interpretation.type === 'uncertainValue';
-    reportOutcome(draft, { type: 'speech', text, interpretation });
+    reportOutcome(draft, { type: 'speech', text, firstResultMs, interpretation });
   }
   // A new session has an empty transcript, so the same words cannot be committed twice.
   abortSession(draft);

@@ -15,6 +15,7 @@ import {
 } from './recognitionSession';
 import {
   reportOutcome,
+  restartIdleTimeout,
   type RecognitionDraft,
   type RecognitionEffect,
   type RecognitionEvent,
@@ -92,7 +93,7 @@ function applyEvent(
     case 'callChange':
       state.isCallActive = event.isActive;
       state.retryAtMs = null;
-      return;
+      return restartIdleTimeout(draft);
     case 'foreground':
       state.retryAtMs = null;
       return;
@@ -116,12 +117,12 @@ function applyEvent(
 
 /** Also applies a change of language while enabled. */
 function enableRecognition(draft: RecognitionDraft, languageTags: string[]): void {
-  const { state, nowMs } = draft;
+  const { state } = draft;
   state.isEnabled = true;
   state.languageTags = languageTags;
   state.retryAtMs = null;
   state.spokenMissCount = 0;
-  if (state.idleSinceMs !== null) state.idleSinceMs = nowMs;
+  restartIdleTimeout(draft);
   clearFailures(draft);
   abortSession(draft);
 }
@@ -145,13 +146,20 @@ function changeRoute(draft: RecognitionDraft, route: InputRoute): void {
 
 function finishSentence({ state, nowMs }: RecognitionDraft): void {
   state.isAppSpeaking = false;
+  // The next session starts too late to hear a number that preceded the sentence.
+  state.spokenNumbers = [];
   if (state.lastSentence) state.lastSentence = { ...state.lastSentence, endMs: nowMs };
   if (state.isRequestingRepeat) state.numbersMutedUntilMs = nowMs + ANSWER_MUTE_MS;
   state.isRequestingRepeat = false;
 }
 
-function getIdleDeadlineMs({ isEnabled, idleSinceMs }: RecognitionState): number | null {
-  return isEnabled && idleSinceMs !== null ? idleSinceMs + IDLE_TIMEOUT_MS : null;
+/** Null during a call, when the app could not say that it turns the microphone off. */
+function getIdleDeadlineMs({
+  isEnabled,
+  isCallActive,
+  idleSinceMs,
+}: RecognitionState): number | null {
+  return isEnabled && !isCallActive && idleSinceMs !== null ? idleSinceMs + IDLE_TIMEOUT_MS : null;
 }
 
 function handleDeadlines(draft: RecognitionDraft): void {

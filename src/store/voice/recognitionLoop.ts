@@ -111,7 +111,9 @@ export function createRecognitionLoop(
   speechQueue.subscribe(sendEvent);
   audioSession.subscribe(sendEvent);
   appLifecycle.subscribeToForeground(() => sendEvent({ type: 'foreground' }));
-  workoutStore.subscribe(sendWorkoutChange);
+  workoutStore.subscribe(({ workout }, previous) => {
+    if (workout !== previous.workout) sendWorkoutChange();
+  });
   sendWorkoutChange();
 
   return { getState: () => state, sendEvent, subscribe };

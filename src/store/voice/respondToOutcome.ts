@@ -1,3 +1,4 @@
+import { dropOutdatedCommands } from '../../domain/voice/dropOutdatedCommands';
 import type { RecognitionOutcome, RecognitionProblem } from '../../domain/voice/recognitionState';
 import type { VoiceDependencies } from './voiceDependencies';
 
@@ -18,8 +19,11 @@ export function respondToOutcome(
   const { speechQueue, i18n, toastStore } = dependencies;
   const { showToast } = toastStore.getState();
   switch (outcome.type) {
-    case 'speech':
-      return { heardText: outcome.text, ...respondToSpeech(dependencies, outcome) };
+    case 'speech': {
+      const { text, isAccepted } = respondToSpeech(dependencies, outcome);
+      // The text is empty when every command was outdated.
+      return text === '' ? null : { heardText: outcome.text, text, isAccepted };
+    }
     case 'miss': {
       const text = i18n.t('voice.spoken.miss');
       if (outcome.isSpoken) void speechQueue.speakSentence(text, 'reply');
@@ -49,7 +53,7 @@ export function respondToOutcome(
 /** The phone may be in a pocket, where a toast goes unseen. */
 function speakNotice({ speechQueue, workoutStore }: VoiceDependencies, text: string): void {
   if (workoutStore.getState().workout.isCallActive) return;
-  void speechQueue.speakSentence(text, 'reminder');
+  void speechQueue.speakSentence(text, 'announcement');
 }
 
 export function showProblemToast(
@@ -62,10 +66,12 @@ export function showProblemToast(
 
 function respondToSpeech(
   { speechQueue, i18n, settingsStore, catalogStore, workoutStore }: VoiceDependencies,
-  { interpretation }: SpeechOutcome,
+  { interpretation, firstResultMs }: SpeechOutcome,
 ): Omit<VoiceFeedback, 'heardText'> {
   if (interpretation.type === 'commands') {
-    return workoutStore.getState().dispatchCommands(interpretation.commands, 'voice');
+    const { workout, dispatchCommands } = workoutStore.getState();
+    const commands = dropOutdatedCommands(interpretation.commands, firstResultMs, workout);
+    return dispatchCommands(commands, 'voice');
   }
   let text: string = i18n.t('voice.spoken.repeatRequest');
   if (interpretation.type === 'ambiguousExercise') {

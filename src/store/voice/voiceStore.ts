@@ -53,11 +53,12 @@ export function createVoiceStore(dependencies: VoiceDependencies): VoiceStore {
 
   function createView(): ListeningView {
     const recognition = loop.getState();
+    const { utterance } = recognition;
     return {
       status: accessStep === 'requesting' ? 'starting' : getMicrophoneStatus(recognition),
       route: recognition.route,
       problem: recognition.problem,
-      interimText: recognition.utterance?.text ?? null,
+      interimText: utterance && !utterance.isSentenceEcho ? utterance.text : null,
       isSpeechExplanationVisible: accessStep === 'explaining',
     };
   }
