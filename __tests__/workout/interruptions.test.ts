@@ -82,6 +82,12 @@ describe('a frozen process', () => {
     expect(app.getWorkout()).toMatchObject({ phase: 'paused', progress: { repIndex: 7 } });
   });
 
+  test('says that it has paused', async () => {
+    const app = await createAppAtRep7();
+    await app.clock.suspendProcess(20_000);
+    expect(app.getSpokenTexts().at(-1)).toBe('Paused');
+  });
+
   test('drops a late rep number but keeps the tempo after a short freeze', async () => {
     const app = await createAppAtRep7();
     const getSpeech = recordSpeech(app);

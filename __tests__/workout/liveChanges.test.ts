@@ -1,3 +1,4 @@
+import { upsertSettingRecord } from '../../src/db/repositories/settingsRepository';
 import { DEFAULT_PARAMETERS } from '../../src/domain/workout/parameters';
 import { createTestApp } from '../support/createTestApp';
 import {
@@ -101,6 +102,26 @@ test('the plain counter keeps its values after a relaunch', async () => {
   const app = await createTestApp();
   applySetup(app, { reps: 25, restSec: 45 });
   expect((await relaunchApp(app)).getWorkout().parameters).toMatchObject({ reps: 25, restSec: 45 });
+});
+
+test('the idle plain counter takes imported values', async () => {
+  const app = await createTestApp();
+  const value = { ...DEFAULT_PARAMETERS, reps: 25 };
+  await app.database.write((connection) =>
+    upsertSettingRecord(connection, { key: 'counterParameters', value, updatedAt: 1 }),
+  );
+  await app.settingsStore.getState().reloadSettings();
+  expect(app.getWorkout().parameters).toEqual(value);
+});
+
+test('storing one change does not undo the next', async () => {
+  const app = await createTestApp();
+  const shownCounts: number[] = [];
+  app.workoutStore.subscribe(({ workout }) => shownCounts.push(workout.parameters.reps));
+  applySetup(app, { reps: 11 });
+  applySetup(app, { reps: 12 });
+  await app.clock.advanceTime(0);
+  expect(shownCounts).toEqual([11, 12]);
 });
 
 describe('load', () => {

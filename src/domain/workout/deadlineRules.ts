@@ -9,7 +9,7 @@ import {
   startRep,
 } from './phaseRules';
 import { updateSession } from './session';
-import type { Transition } from './transition';
+import { announceNotice, type Transition } from './transition';
 import { getCountMode, isRunning } from './workoutState';
 
 /** A deadline handled later than this means that the process was frozen. */
@@ -33,8 +33,11 @@ export function handleDueDeadlines(transition: Transition): void {
     if (latenessMs < -TOLERANCE_MS) return;
 
     const isOnTime = latenessMs <= STALE_CUE_THRESHOLD_MS;
-    if (latenessMs > STALL_THRESHOLD_MS) handleStall(transition);
-    else if (state.phase === 'announcing') startCountdown(transition, context.time.monotonicMs);
+    if (latenessMs > STALL_THRESHOLD_MS) {
+      handleStall(transition);
+      // With the phone in a pocket, a silent pause cannot be told from a crash.
+      if (state.pause) announceNotice(transition, 'paused');
+    } else if (state.phase === 'announcing') startCountdown(transition, context.time.monotonicMs);
     else if (state.phase === 'countdown') handleCountdownDeadline(transition, isOnTime);
     else if (state.phase === 'work') handleRepDeadline(transition, isOnTime);
     else handleRestDeadline(transition, isOnTime);

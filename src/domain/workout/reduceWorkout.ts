@@ -17,6 +17,7 @@ export type WorkoutEvent =
   | { type: 'callChanged'; isActive: boolean }
   | { type: 'catalogChanged' }
   | { type: 'reminderIntervalChanged' }
+  | { type: 'counterParametersImported' }
   | { type: 'relaunched'; liveState: LiveState }
   | { type: 'recoveryAccepted' }
   | { type: 'recoveryDeclined' }
@@ -66,6 +67,10 @@ function applyEvent(transition: Transition, event: WorkoutEvent): void {
     case 'reminderIntervalChanged':
       if (isResting(state))
         scheduleRestCue(transition, getPositionMs(state, context.time.monotonicMs));
+      return;
+    case 'counterParametersImported':
+      if (state.phase === 'idle' && !state.exercise)
+        state.parameters = context.settings.counterParameters;
       return;
     case 'relaunched':
       return restoreLiveState(transition, event.liveState);

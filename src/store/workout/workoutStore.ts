@@ -62,6 +62,8 @@ export async function createWorkoutStore(dependencies: WorkoutDependencies): Pro
     onCommit: handleCommit,
     onFailure: () => store.setState({ hasWriteFailed: true }),
   });
+  // The settings repeat these values after each write, by when the user may have changed them again.
+  const savedCounterParameters = new WeakSet<WorkoutParameters>();
   let cancelTimeout: CancelTimeout | undefined;
 
   const store = createStore<WorkoutStoreState>(() => ({
@@ -135,6 +137,7 @@ export async function createWorkoutStore(dependencies: WorkoutDependencies): Pro
   function saveCounterParameters(parameters: WorkoutParameters): void {
     const { settings, changeSetting } = settingsStore.getState();
     if (parameters === settings.counterParameters) return;
+    savedCounterParameters.add(parameters);
     changeSetting('counterParameters', parameters).catch(() =>
       toastStore.getState().showToast({ message: i18n.t('common.saveFailed'), tone: 'error' }),
     );
@@ -144,6 +147,12 @@ export async function createWorkoutStore(dependencies: WorkoutDependencies): Pro
   settingsStore.subscribe(({ settings }, previous) => {
     if (settings.reminderEverySec !== previous.settings.reminderEverySec)
       dispatchEvent({ type: 'reminderIntervalChanged' });
+    const { counterParameters } = settings;
+    if (
+      counterParameters !== previous.settings.counterParameters &&
+      !savedCounterParameters.has(counterParameters)
+    )
+      dispatchEvent({ type: 'counterParametersImported' });
   });
   if (liveState) {
     dispatchEvent({ type: 'relaunched', liveState });
