@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useSummaryNavigation } from '../src/hooks/train/useSummaryNavigation';
+import { useSummaryRouting } from '../src/hooks/history/useSummaryRouting';
 import type { TabParamList } from '../src/routes';
 import { BodyScreen } from './body/BodyScreen';
 import { ExercisesScreen } from './exercises/ExercisesScreen';
@@ -12,7 +12,7 @@ import { TrainScreen } from './train/TrainScreen';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
-  useSummaryNavigation();
+  useSummaryRouting();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -39,7 +39,7 @@ export function SetSheet({
     inputMode: 'numeric',
     suffix: isTimed ? secondsSuffix : undefined,
   } as const;
-  const countLabel = t(isTimed ? 'history.stats.time' : 'history.stats.reps');
+  const countLabel = t(isTimed ? 'history.set.time' : 'history.set.reps');
   const submitForm = handleSubmit((editedSet) => onSave(editedSet));
 
   return (

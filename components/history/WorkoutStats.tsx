@@ -14,8 +14,11 @@ export function WorkoutStats({ details, streakDayCount }: WorkoutStatsProps): Re
   const { t } = useTranslation();
   const { setCount, repCount, durationSec } = calculateTotals(details.workout, details.sets);
   const stats = [
-    { label: t('history.stats.sets'), value: String(setCount) },
-    { label: t('history.stats.reps'), value: String(repCount) },
+    { label: t('history.stats.sets', { count: setCount }), value: String(setCount) },
+    // A workout of timed sets has no reps.
+    ...(repCount === 0
+      ? []
+      : [{ label: t('history.stats.reps', { count: repCount }), value: String(repCount) }]),
     { label: t('history.stats.time'), value: formatClock(durationSec) },
     ...(streakDayCount === undefined
       ? []

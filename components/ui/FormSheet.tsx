@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useUnsavedInput } from '../../src/hooks/useUnsavedInput';
 import { DiscardSheet } from './DiscardSheet';
 import { Sheet } from './Sheet';
 
@@ -19,6 +20,7 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
+  useUnsavedInput(isVisible && hasUnsavedInput);
   return (
     <>
       <Sheet

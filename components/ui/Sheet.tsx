@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SetOpenSheetCountContext } from './SheetHost';
@@ -9,7 +10,9 @@ import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPan
  * through a portal: keep a text field's state inside them, or typing lags by one render.
  */
 export function Sheet(props: SheetPanelProps): ReactNode {
-  const { isVisible } = props;
+  const { isVisible, onClose } = props;
+  // Undefined for a sheet that belongs to no screen.
+  const screenNavigation = useContext(NavigationContext);
   const setOpenSheetCount = useContext(SetOpenSheetCountContext);
   const sheetId = useId();
   // The last visible props keep the content in place while the sheet slides out.
@@ -33,6 +36,11 @@ export function Sheet(props: SheetPanelProps): ReactNode {
       setOpenSheetCount?.((count) => count - 1);
     };
   }, [isVisible, setOpenSheetCount]);
+
+  // A voice command can open another screen, which this sheet would cover.
+  useEffect(() => {
+    if (isVisible && onClose) return screenNavigation?.addListener('blur', () => onClose());
+  }, [isVisible, onClose, screenNavigation]);
 
   useEffect(() => {
     if (isVisible || !visibleProps) return;

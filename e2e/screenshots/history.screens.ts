@@ -39,7 +39,7 @@ test('a long history and its editing', async ({ app }) => {
   await app.captureScreen('workout-detail');
   await history.getSetRows().first().click();
   await app.captureScreen('workout-set');
-  await history.getField(t('history.stats.reps')).fill('1000');
+  await history.getField(t('history.set.reps')).fill('1000');
   await history.pressInSheet(t('common.save'));
   await app.captureScreen('workout-set-invalid');
   await history.closeSheetWith(t('history.set.delete'));

@@ -1,6 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppNavigation } from './useAppNavigation';
+import { useUnsavedInput } from './useUnsavedInput';
 
 export interface DiscardGuard {
   /** The props of a `DiscardSheet`. */
@@ -15,6 +16,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isClosing, setIsClosing] = useState(false);
 
+  useUnsavedInput(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput && !isClosing, ({ data }) => setBlockedAction(data.action));
 
   // Runs after the render that lifts the guard.

@@ -18,8 +18,10 @@ export const history = {
   inProgress: 'In progress',
   inProgressHint: 'Finish this workout on Train to edit it.',
   stats: {
-    sets: 'Sets',
-    reps: 'Reps',
+    sets_one: 'Set',
+    sets_other: 'Sets',
+    reps_one: 'Rep',
+    reps_other: 'Reps',
     time: 'Time',
     streak: 'Day streak',
   },
@@ -42,6 +44,7 @@ export const history = {
   summary: {
     title: 'Workout done',
     continue: 'Continue workout',
+    saved: 'Workout saved in History',
   },
   set: {
     title: '{{name}}, set {{number}}',
@@ -53,6 +56,8 @@ export const history = {
     rest: 'rest {{time}}',
     sideReps: '{{value}}',
     newBest: 'New best',
+    reps: 'Reps',
+    time: 'Time',
     firstSide: 'First side',
     secondSide: 'Second side',
     load: 'Weight',

@@ -19,8 +19,8 @@ export const history: Translation<typeof source> = {
   inProgress: 'Sedang berjalan',
   inProgressHint: 'Selesaikan latihan ini di tab Latihan untuk mengubahnya.',
   stats: {
-    sets: 'Set',
-    reps: 'Repetisi',
+    sets_other: 'Set',
+    reps_other: 'Repetisi',
     time: 'Waktu',
     streak: 'Hari beruntun',
   },
@@ -42,6 +42,7 @@ export const history: Translation<typeof source> = {
   summary: {
     title: 'Latihan selesai',
     continue: 'Lanjutkan latihan',
+    saved: 'Latihan tersimpan di Riwayat',
   },
   set: {
     title: '{{name}}, set {{number}}',
@@ -53,6 +54,8 @@ export const history: Translation<typeof source> = {
     rest: 'istirahat {{time}}',
     sideReps: '{{value}}',
     newBest: 'Rekor baru',
+    reps: 'Repetisi',
+    time: 'Durasi',
     firstSide: 'Sisi pertama',
     secondSide: 'Sisi kedua',
     load: 'Beban',
