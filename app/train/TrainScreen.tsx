@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ExerciseDetailSheet } from '../../components/exercises/ExerciseDetailSheet';
 import { CounterStage } from '../../components/train/CounterStage';
@@ -23,9 +23,13 @@ import {
 import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { spacing } from '../../src/theme';
 
+/** Below this height the last row can scroll out of view, so the quick actions come first. */
+const SHORT_WINDOW_HEIGHT = 640;
+
 export function TrainScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const sendCommand = useSendCommand();
   const createEntry = useValueEntry();
   const [entry, setEntry] = useState<ValueEntry | null>(null);
@@ -51,8 +55,9 @@ export function TrainScreen(): ReactNode {
           <CounterStage onEnterValue={openEntry} />
           <VoiceCaption onOpenHelp={() => setIsHelpVisible(true)} />
           <View style={styles.controls}>
+            {isShort && <QuickActions />}
             <ParameterSteppers onEnterValue={openEntry} />
-            <QuickActions />
+            {!isShort && <QuickActions />}
           </View>
         </View>
       </ScrollView>

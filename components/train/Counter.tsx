@@ -8,10 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { getCountMode } from '../../src/domain/workout/workoutState';
 import { useCounterDisplay } from '../../src/hooks/train/useCounterDisplay';
+import { useCatalog } from '../../src/hooks/useAppStores';
 import { colors } from '../../src/theme';
 import { Glow } from '../ui/Glow';
 import { Numeral } from '../ui/Numeral';
 import { Text } from '../ui/Text';
+import { ExercisePreview } from './ExercisePreview';
 import { ProgressRing } from './ProgressRing';
 
 /** The numeral's font size as a share of the ring, by the number of characters. */
@@ -22,6 +24,11 @@ const COMPACT_RING_SIZE = 220;
 /** The ring and the figure inside it: the only part of Train that renders on every rep. */
 export function Counter({ size }: { size: number }): ReactNode {
   const { workout, color, phaseLabel, value, detail } = useCounterDisplay();
+  const { exercisesById } = useCatalog();
+  const previewExercise =
+    workout.phase === 'idle' && workout.exercise
+      ? exercisesById.get(workout.exercise.id)
+      : undefined;
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const isPulsing =
@@ -54,14 +61,18 @@ export function Counter({ size }: { size: number }): ReactNode {
       >
         {phaseLabel}
       </Text>
-      <Animated.View style={pulseStyle}>
-        <Numeral testID="counter-value" size={numeralSize} allowFontScaling={false}>
-          {value}
-        </Numeral>
-      </Animated.View>
+      {previewExercise ? (
+        <ExercisePreview exercise={previewExercise} target={value} ringSize={size} />
+      ) : (
+        <Animated.View style={pulseStyle}>
+          <Numeral testID="counter-value" size={numeralSize} allowFontScaling={false}>
+            {value}
+          </Numeral>
+        </Animated.View>
+      )}
       <Text
         testID="counter-detail"
-        variant={isCompact ? 'caption' : 'body'}
+        variant={isCompact || previewExercise ? 'caption' : 'body'}
         color="textMuted"
         isCentered
         maxFontSizeMultiplier={maxFontScale}

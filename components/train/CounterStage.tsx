@@ -8,7 +8,7 @@ import { useSendCommand } from '../../src/hooks/train/useSendCommand';
 import type { EntryName } from '../../src/hooks/train/useValueEntry';
 import { useCatalog, useSetting, useWorkoutStore } from '../../src/hooks/useAppStores';
 import { useLanguage } from '../../src/hooks/useLanguage';
-import { formatDecimal } from '../../src/i18n/formatNumber';
+import { formatClock, formatDecimal } from '../../src/i18n/formatNumber';
 import { spacing } from '../../src/theme';
 import { CORNER_BUTTON_SIZE, CornerButton } from './CornerButton';
 import { Counter } from './Counter';
@@ -33,7 +33,13 @@ export function CounterStage({
   const hasEquipment = useWorkoutStore(({ workout }) =>
     Boolean(workout.exercise?.equipment.length),
   );
-  const lastSetReps = useWorkoutStore(({ workout }) => workout.session?.lastSet?.repsDone);
+  const lastSetText = useWorkoutStore(({ workout }) => {
+    const lastSet = workout.session?.lastSet;
+    if (!lastSet) return null;
+    return lastSet.countMode === 'seconds'
+      ? formatClock(lastSet.repsDone)
+      : String(lastSet.repsDone);
+  });
   const canExtendRest = useWorkoutStore(({ workout }) => isResting(workout));
   const hasNextExercise = useWorkoutStore(
     ({ workout }) => findNextExercise(workout, catalog) !== undefined,
@@ -44,11 +50,11 @@ export function CounterStage({
   return (
     <View style={styles.stage} onLayout={(event) => setRingSize(fitRingSize(event))}>
       <View style={styles.center}>{ringSize !== null && <Counter size={ringSize} />}</View>
-      {lastSetReps !== undefined && (
+      {lastSetText !== null && (
         <CornerButton
           corner="topLeft"
           label={t('train.entry.lastSet')}
-          value={String(lastSetReps)}
+          value={lastSetText}
           caption={t('train.lastSet')}
           onPress={() => onEnterValue('lastSet')}
         />

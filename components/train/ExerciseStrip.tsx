@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { listQueueExercises } from '../../src/domain/workout/exerciseQueue';
 import { useSendCommand } from '../../src/hooks/train/useSendCommand';
@@ -9,9 +9,6 @@ import { useLanguage } from '../../src/hooks/useLanguage';
 import { colors, spacing } from '../../src/theme';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
-
-/** How much of the previous chip stays in view when the strip scrolls to the loaded exercise. */
-const SCROLL_MARGIN = 44;
 
 export function ExerciseStrip({
   onShowExercise,
@@ -27,16 +24,19 @@ export function ExerciseStrip({
   const loadedId = useWorkoutStore(({ workout }) => workout.exercise?.id);
   const completedIds = useWorkoutStore(({ workout }) => workout.session?.completedExerciseIds);
   const scrollRef = useRef<ScrollView>(null);
-  const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
-  const loadedOffset = loadedId === undefined ? undefined : offsetsById[loadedId];
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [layoutsById, setLayoutsById] = useState<Record<string, LayoutRectangle>>({});
+  const exercises = queue ? listQueueExercises(queue, catalog) : [];
+  const scrollOffset = calculateScrollOffset(
+    exercises.map(({ id }) => layoutsById[id]),
+    exercises.findIndex(({ id }) => id === loadedId),
+    viewportWidth,
+  );
 
   useEffect(() => {
-    if (loadedOffset === undefined) return;
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, loadedOffset - SCROLL_MARGIN),
-      animated: !isMotionReduced,
-    });
-  }, [isMotionReduced, loadedOffset]);
+    if (scrollOffset !== null)
+      scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [isMotionReduced, loadedId, scrollOffset]);
 
   if (!queue) return null;
   return (
@@ -54,10 +54,11 @@ export function ExerciseStrip({
         role="radiogroup"
         aria-label={t('common.tabs.Exercises')}
         showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent: { layout } }) => setViewportWidth(layout.width)}
         style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
-        {listQueueExercises(queue, catalog).map(({ id, names }) => {
+        {exercises.map(({ id, names }) => {
           const isCompleted = completedIds?.includes(id) ?? false;
           return (
             <Chip
@@ -75,7 +76,7 @@ export function ExerciseStrip({
               }}
               onLongPress={() => onShowExercise(id)}
               onLayout={({ nativeEvent: { layout } }) =>
-                setOffsetsById((offsets) => ({ ...offsets, [id]: layout.x }))
+                setLayoutsById((layouts) => ({ ...layouts, [id]: layout }))
               }
             />
           );
@@ -83,6 +84,20 @@ export function ExerciseStrip({
       </ScrollView>
     </View>
   );
+}
+
+/** Starts the strip at a whole chip: the previous one if it fits beside the loaded one. */
+function calculateScrollOffset(
+  layouts: (LayoutRectangle | undefined)[],
+  loadedIndex: number,
+  viewportWidth: number,
+): number | null {
+  const loaded = layouts[loadedIndex];
+  // A hidden tab is laid out with no size.
+  if (!loaded || viewportWidth === 0) return null;
+  const previous = layouts[loadedIndex - 1] ?? loaded;
+  const isPreviousFitting = loaded.x + loaded.width - previous.x + 2 * spacing.sm <= viewportWidth;
+  return (isPreviousFitting ? previous : loaded).x - spacing.sm;
 }
 
 const styles = StyleSheet.create({

@@ -14,6 +14,7 @@ import { useLanguage } from '../../src/hooks/useLanguage';
 import { formatClock } from '../../src/i18n/formatNumber';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme';
 import { ExerciseAnimation } from '../exercises/ExerciseAnimation';
+import { ExercisePoster } from '../exercises/ExercisePoster';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,9 +22,13 @@ import { Touchable } from '../ui/Touchable';
 
 /** A longer name is set smaller, so that it fits two lines. */
 const SHORT_TITLE_LENGTH = 11;
+const TITLE_VARIANTS = { short: 'heading', long: 'label' } as const;
+const COMPACT_TITLE_VARIANTS = { short: 'label', long: 'smallLabel' } as const;
 
 /** Below this width, the caption of "New session" gives way to the exercise's name. */
 const NARROW_WINDOW_WIDTH = 375;
+
+const PICTURE_SIZE = 52;
 
 export function TrainHeader({
   onShowExercise,
@@ -39,13 +44,16 @@ export function TrainHeader({
   const sendCommand = useSendCommand();
   const showToast = useShowToast();
   const loadedExercise = useWorkoutStore(({ workout }) => workout.exercise);
+  const isIdle = useWorkoutStore(({ workout }) => workout.phase === 'idle');
   const startedAt = useWorkoutStore(({ workout }) => workout.session?.startedAt);
 
   const exercise = loadedExercise && catalog.exercisesById.get(loadedExercise.id);
   const categoryName = catalog.categories.find(({ id }) => id === loadedExercise?.categoryId)
     ?.names[language];
   const title = loadedExercise?.names[language] ?? t('common.counter');
-  const longTitleVariant = isNarrow ? 'smallLabel' : 'label';
+  const isCompact = isNarrow && Boolean(exercise);
+  const titleVariants = isCompact ? COMPACT_TITLE_VARIANTS : TITLE_VARIANTS;
+  const pictureSize = isCompact ? MIN_TOUCH_SIZE : PICTURE_SIZE;
 
   function endWorkout(type: 'startNewSession' | 'finishWorkout'): void {
     const { text } = sendCommand({ type });
@@ -59,15 +67,20 @@ export function TrainHeader({
         <Touchable
           aria-label={t('train.showSteps', { name: title })}
           onPress={() => onShowExercise(exercise.id)}
-          style={styles.picture}
+          style={[styles.picture, { width: pictureSize, height: pictureSize }]}
         >
-          <ExerciseAnimation exercise={exercise} style={styles.animation} />
+          {/* While idle, the ring plays the animation. */}
+          {isIdle ? (
+            <ExercisePoster exerciseId={exercise.id} size={pictureSize} />
+          ) : (
+            <ExerciseAnimation exercise={exercise} style={styles.animation} />
+          )}
         </Touchable>
       )}
       <View style={isLargeText ? styles.fullWidthTitles : styles.titles}>
         <Text
           role="heading"
-          variant={title.length > SHORT_TITLE_LENGTH ? longTitleVariant : 'heading'}
+          variant={title.length > SHORT_TITLE_LENGTH ? titleVariants.long : titleVariants.short}
           numberOfLines={3}
           maxFontSizeMultiplier={1.3}
         >
@@ -90,10 +103,10 @@ export function TrainHeader({
         aria-label={t('train.commands.startNewSession')}
         disabled={startedAt === undefined}
         onPress={() => endWorkout('startNewSession')}
-        style={styles.newSession}
+        style={[styles.newSession, isCompact && styles.compactNewSession]}
       >
         <Icon name="add-circle-outline" size={22} color="textMuted" />
-        {!(isNarrow && exercise) && (
+        {!isCompact && (
           <Text
             variant="smallLabel"
             color="textMuted"
@@ -131,14 +144,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   picture: {
-    width: 52,
-    height: 52,
-    padding: 2,
     borderRadius: radius.control,
     backgroundColor: colors.raised,
     overflow: 'hidden',
   },
-  animation: { flex: 1 },
+  animation: { flex: 1, margin: 2 },
   wrappedHeader: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   titles: { flex: 1 },
   fullWidthTitles: { flexGrow: 1, flexBasis: '78%' },
@@ -149,6 +159,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compactNewSession: { marginHorizontal: -spacing.sm },
   newSessionLabel: { fontSize: 11, lineHeight: 14 },
   finish: { paddingHorizontal: spacing.md },
 });

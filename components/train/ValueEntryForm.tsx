@@ -9,6 +9,7 @@ import { formatClock, formatDecimal } from '../../src/i18n/formatNumber';
 import { spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { FieldError } from '../ui/Field';
 import { TextField } from '../ui/TextField';
 
 interface ValueEntryFormProps {
@@ -48,6 +49,7 @@ export function ValueEntryForm({ entry, onSubmit }: ValueEntryFormProps): ReactN
   const inputProps = {
     selectTextOnFocus: true,
     maxLength: 7,
+    isInvalid: error !== undefined,
     onSubmitEditing: submitText,
     containerStyle: styles.field,
   };
@@ -80,10 +82,10 @@ export function ValueEntryForm({ entry, onSubmit }: ValueEntryFormProps): ReactN
           inputMode={kind === 'decimal' ? 'decimal' : 'numeric'}
           suffix={suffix}
           value={valueText}
-          error={error}
           onChangeText={setValueText}
         />
       </View>
+      <FieldError error={error} />
       <Button label={t('common.done')} onPress={submitText} />
     </>
   );

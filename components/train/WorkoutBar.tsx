@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { isResting } from '../../src/domain/workout/workoutState';
 import { useCounterDisplay } from '../../src/hooks/train/useCounterDisplay';
 import { useSendCommand } from '../../src/hooks/train/useSendCommand';
@@ -38,7 +39,11 @@ function ActiveWorkoutBar({ onOpenTrain }: WorkoutBarProps): ReactNode {
   const toggleType = workout.phase === 'paused' ? 'resumeCounting' : 'pauseCounting';
 
   return (
-    <View testID="workout-bar" style={[styles.bar, { backgroundColor: colors[color] }]}>
+    <Animated.View
+      testID="workout-bar"
+      entering={FadeInDown.duration(180)}
+      style={[styles.bar, { backgroundColor: colors[color] }]}
+    >
       <Touchable
         accessibilityHint={t('train.openTrain')}
         onPress={onOpenTrain}
@@ -61,7 +66,8 @@ function ActiveWorkoutBar({ onOpenTrain }: WorkoutBarProps): ReactNode {
         <Button
           variant="secondary"
           size="small"
-          label={t('train.commands.skipRest')}
+          label={t('train.skipRestShort')}
+          aria-label={t('train.commands.skipRest')}
           onPress={() => sendCommand({ type: 'skipRest' })}
           style={styles.action}
         />
@@ -72,7 +78,7 @@ function ActiveWorkoutBar({ onOpenTrain }: WorkoutBarProps): ReactNode {
         onPress={() => sendCommand({ type: toggleType })}
         style={styles.action}
       />
-    </View>
+    </Animated.View>
   );
 }
 

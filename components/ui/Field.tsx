@@ -19,24 +19,29 @@ export function Field({
   containerStyle,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
-  useAnnouncement(error);
   return (
     <View style={[fieldStyles.field, containerStyle]}>
       <Text variant="smallLabel" color="textMuted">
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
       {hint && !error ? (
         <Text variant="caption" color="textMuted">
           {hint}
         </Text>
       ) : null}
     </View>
+  );
+}
+
+export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactNode {
+  useAnnouncement(error);
+  if (!error) return null;
+  return (
+    <Text role="alert" variant="caption" color="danger">
+      {error}
+    </Text>
   );
 }
 

@@ -9,6 +9,8 @@ import { MAX_FONT_SCALE, Text, useFontStyle } from './Text';
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** A unit, shown after the text. */
   suffix?: string;
+  /** Marks the field without a message, for an error that several fields share. */
+  isInvalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -18,6 +20,7 @@ export function TextField({
   hint,
   containerStyle,
   suffix,
+  isInvalid = error !== undefined,
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -31,7 +34,7 @@ export function TextField({
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focusedBox,
-          error !== undefined && fieldStyles.invalidBox,
+          isInvalid && fieldStyles.invalidBox,
         ]}
       >
         <Input

@@ -41,6 +41,7 @@ export const train = {
   showSteps: 'How to do {{name}}',
   completedExercise: '{{name}}, done',
   stripHint: 'Long press for the picture and steps',
+  skipRestShort: 'Skip rest',
   openTrain: 'Opens Train',
   writeFailed:
     'Can’t save right now. Repcall keeps trying: leave it open and check the phone’s free space.',

@@ -43,6 +43,7 @@ export const train: Translation<typeof source> = {
   showSteps: '{{name}}的做法',
   completedExercise: '{{name}}，已完成',
   stripHint: '长按查看图示和步骤',
+  skipRestShort: '跳过休息',
   openTrain: '打开训练页',
   writeFailed: '暂时无法保存，Repcall 会持续重试。请不要关闭应用，并检查手机的可用空间。',
   entry: {
