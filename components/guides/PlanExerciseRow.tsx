@@ -29,7 +29,7 @@ export function PlanExerciseRow({ exercise, onPress }: PlanExerciseRowProps): Re
       style={[styles.exercise, !isLargeText && styles.row]}
     >
       <ExercisePoster exerciseId={exercise.id} size={POSTER_SIZE} />
-      <View style={styles.details}>
+      <View style={[styles.details, !isLargeText && styles.rowDetails]}>
         <Text variant="label">{exercise.names[language]}</Text>
         <Text variant="caption" color="textMuted">
           {formatVolume(exercise, t)}
@@ -45,5 +45,6 @@ export function PlanExerciseRow({ exercise, onPress }: PlanExerciseRowProps): Re
 const styles = StyleSheet.create({
   exercise: { columnGap: spacing.md, rowGap: 2 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  details: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  details: { gap: 2 },
+  rowDetails: { flex: 1 },
 });

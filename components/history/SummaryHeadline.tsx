@@ -1,22 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 import type { WorkoutDetails } from '../../src/hooks/history/useHistoryQueries';
-import { getTint, radius, spacing } from '../../src/theme';
-import { Icon } from '../ui/Icon';
+import { spacing } from '../../src/theme';
 import { Text } from '../ui/Text';
+import { SummaryEmblem } from './SummaryEmblem';
 import { WorkoutNameButton } from './WorkoutNameButton';
 
 export function SummaryHeadline({ details }: { details: WorkoutDetails }): ReactNode {
   const { t } = useTranslation();
-  const hasNewBest = details.newBestSetIds.length > 0;
-  const color = hasNewBest ? 'caution' : 'success';
   return (
     <View style={styles.headline}>
-      <Animated.View entering={ZoomIn} style={[styles.emblem, { backgroundColor: getTint(color) }]}>
-        <Icon name={hasNewBest ? 'trophy' : 'checkmark'} size={36} color={color} />
-      </Animated.View>
+      <SummaryEmblem hasNewBest={details.newBestSetIds.length > 0} />
       <Text role="heading" variant="title" isCentered>
         {t('history.summary.title')}
       </Text>
@@ -27,5 +22,4 @@ export function SummaryHeadline({ details }: { details: WorkoutDetails }): React
 
 const styles = StyleSheet.create({
   headline: { alignItems: 'center', marginBottom: -spacing.xs },
-  emblem: { marginBottom: spacing.md, padding: 18, borderRadius: radius.pill },
 });

@@ -18,7 +18,7 @@ const COMMAND_GROUPS: readonly CommandGroup[] = [
   {
     name: 'setup',
     icon: 'options',
-    accent: 'primary',
+    accent: 'caution',
     commandNames: [
       'changeRepCount',
       'changeSetCount',
@@ -31,7 +31,7 @@ const COMMAND_GROUPS: readonly CommandGroup[] = [
   {
     name: 'counting',
     icon: 'play',
-    accent: 'success',
+    accent: 'primary',
     commandNames: [
       'startCounting',
       'pauseCounting',
@@ -45,13 +45,13 @@ const COMMAND_GROUPS: readonly CommandGroup[] = [
   {
     name: 'resting',
     icon: 'timer',
-    accent: 'caution',
+    accent: 'success',
     commandNames: ['skipRest', 'extendRest', 'correctLastSet', 'reportStatus'],
   },
   {
     name: 'workout',
     icon: 'barbell',
-    accent: 'muscle',
+    accent: 'primary',
     commandNames: [
       'loadExercise',
       'advanceExercise',

@@ -107,7 +107,7 @@ export const body: Translation<typeof source> = {
   },
   links: {
     FoodGuide: { title: 'Panduan makan', hint: 'Menu seminggu' },
-    TrainingWeek: { title: 'Latihan mingguan', hint: 'Di gym atau rumah' },
+    TrainingWeek: { title: 'Jadwal latihan', hint: 'Di gym atau rumah' },
   },
   entries: {
     titles: { weight: 'Riwayat berat', height: 'Riwayat tinggi', shape: 'Riwayat bentuk' },

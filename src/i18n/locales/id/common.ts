@@ -43,6 +43,6 @@ export const common: Translation<typeof source> = {
     title: 'Buang perubahan?',
     message: 'Yang kamu isi belum disimpan.',
     confirm: 'Buang',
-    cancel: 'Lanjut mengubah',
+    cancel: 'Lanjut mengisi',
   },
 };

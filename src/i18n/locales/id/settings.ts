@@ -23,7 +23,7 @@ export const settings: Translation<typeof source> = {
   off: 'Mati',
   phoneMicrophone: 'Pakai mikrofon ponsel',
   phoneMicrophoneHint:
-    'Walau earbud tersambung. Kualitas musik tetap penuh, tetapi ponsel harus cukup dekat untuk mendengarmu.',
+    'Walau earbud tersambung. Kualitas musik tetap terjaga, tetapi ponsel harus cukup dekat untuk mendengarmu.',
   sex: 'Jenis kelamin',
   sexes: {
     m: 'Pria',

@@ -13,12 +13,12 @@ export const settings: Translation<typeof source> = {
   languageHint: '用于界面、语音播报和语音指令。',
   unit: '重量单位',
   countdownSec: {
-    label: '开始倒数',
+    label: '倒计时',
     hint: '每组开始前',
   },
   reminderEverySec: {
     label: '休息提醒',
-    hint: '每隔多久播报剩余休息时间',
+    hint: '播报剩余时间的间隔',
   },
   off: '关闭',
   phoneMicrophone: '使用手机麦克风',
