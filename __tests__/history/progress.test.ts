@@ -7,6 +7,7 @@ import {
 import { listSets } from '../../src/db/repositories/setRepository';
 import { selectBestSet } from '../../src/domain/history/progress';
 import { addDays } from '../../src/domain/localDate';
+import { toKilograms } from '../../src/domain/units/weight';
 import { insertWorkoutOn, openMigratedConnection } from './records';
 
 let connection: SqlConnection;
@@ -94,6 +95,13 @@ describe('new best', () => {
   test('equalling the best is none', async () => {
     await insertWorkoutOn(connection, '2027-01-09', [{ repsDone: 10 }]);
     expect(await listNewBests('2027-01-09')).toEqual([]);
+  });
+
+  test('repeating a load in pounds is none', async () => {
+    const loadKg = toKilograms(135, 'lb');
+    await insertWorkoutOn(connection, '2027-01-09', [{ loadKg }]);
+    await insertWorkoutOn(connection, '2027-01-10', [{ loadKg }]);
+    expect(await listNewBests('2027-01-10')).toEqual([]);
   });
 
   test('only the top set is marked, and stays marked after a later best', async () => {

@@ -4,11 +4,18 @@ import { INITIAL_SCHEMA } from './migrations/001InitialSchema';
 /** Entry n upgrades schema version n to n + 1. A released entry is never edited. */
 const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
 
+const PAGE_CACHE_KIB = 32 * 1024;
+
 /** Configures `connection` and migrates it to the current schema. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  await connection.execAsync(
-    'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;',
-  );
+  // The page cache grows on demand. With the default of 2 MB, a large import rewrites the same
+  // index pages many times.
+  await connection.execAsync(`
+    PRAGMA busy_timeout = 5000;
+    PRAGMA journal_mode = WAL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA cache_size = -${PAGE_CACHE_KIB};
+  `);
   const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > MIGRATIONS.length) {

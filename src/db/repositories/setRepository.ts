@@ -21,7 +21,16 @@ export const SETS_TABLE = defineTable<SetRecord>('sets', {
   localDate: 'local_date',
 });
 
-const SELECT_SETS = `SELECT ${SETS_TABLE.selectList} FROM sets`;
+const REAL_COLUMNS = ['load_kg', 'tempo_sec'];
+
+/** SQLite's JSON rounds a REAL to 15 digits, which changes a load in pounds. `quote` is exact. */
+function toJsonValueSql(column: string): string {
+  return REAL_COLUMNS.includes(column) ? `json(NULLIF(quote(${column}), 'NULL'))` : column;
+}
+
+const SET_JSON_SQL = `json_object(${Object.entries(SETS_TABLE.columnsByField)
+  .map(([field, column]) => `'${field}', ${toJsonValueSql(column)}`)
+  .join(', ')})`;
 
 export function insertSet(connection: SqlConnection, set: SetRecord): Promise<void> {
   return insertRows(connection, SETS_TABLE, [set]);
@@ -41,19 +50,19 @@ export async function deleteSet(connection: SqlConnection, id: string): Promise<
 
 /** Returns the workout's sets in the order they were done. */
 export function listSets(connection: SqlConnection, workoutId: string): Promise<SetRecord[]> {
-  return connection.getAllAsync<SetRecord>(
-    `${SELECT_SETS} WHERE workout_id = ? ORDER BY ended_at, rowid`,
-    [workoutId],
-  );
+  return listSetsOfWorkouts(connection, [{ id: workoutId }]);
 }
 
 /** Returns the sets grouped by workout, each group in the order it was done. */
-export function listSetsOfWorkouts(
+export async function listSetsOfWorkouts(
   connection: SqlConnection,
   workouts: readonly { id: string }[],
 ): Promise<SetRecord[]> {
-  return connection.getAllAsync<SetRecord>(
-    `${SELECT_SETS} WHERE workout_id IN ${ID_LIST} ORDER BY workout_id, ended_at, rowid`,
+  // One JSON text crosses from SQLite to JavaScript about twice as fast as its separate values.
+  const row = await connection.getFirstAsync<{ setsJson: string }>(
+    `SELECT json_group_array(${SET_JSON_SQL} ORDER BY workout_id, ended_at, rowid) AS setsJson
+     FROM sets WHERE workout_id IN ${ID_LIST}`,
     [toIdListParameter(workouts)],
   );
+  return JSON.parse(row?.setsJson ?? '[]') as SetRecord[];
 }

@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlValue } from '../database';
 
-/** Each statement crosses the native bridge once. SQLite binds at most 32,766 parameters. */
-const ROWS_PER_INSERT = 500;
+/** SQLite's limit. Each statement journals the pages that it changes, so fewer are faster. */
+const MAX_PARAMETER_COUNT = 32_766;
 
 /** The right side of an IN operator for any number of ids. Bind `toIdListParameter` to it. */
 export const ID_LIST = '(SELECT value FROM json_each(?))';
@@ -42,8 +42,9 @@ export async function insertRows<Row extends FlatRecord<Row>>(
   const fields = listFields(table);
   const columnList = fields.map((field) => table.columnsByField[field]).join(', ');
   const placeholders = `(${fields.map(() => '?').join(',')})`;
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
-    const batch = rows.slice(offset, offset + ROWS_PER_INSERT);
+  const batchSize = Math.floor(MAX_PARAMETER_COUNT / fields.length);
+  for (let offset = 0; offset < rows.length; offset += batchSize) {
+    const batch = rows.slice(offset, offset + batchSize);
     const parameters: SqlValue[] = [];
     for (const row of batch) {
       for (const field of fields) parameters.push(row[field]);

@@ -32,6 +32,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** A UTF-8 decoder puts this character in place of bytes in another encoding. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
+/** `classifyIssue` needs the refused value. */
+const PARSE_OPTIONS = { reportInput: true };
+
 const headerSchema = z
   .looseObject({
     app: z.literal(BACKUP_APP_ID).optional(),
@@ -66,7 +69,8 @@ export function decodeBackup(document: unknown, language: Language): ParsedBacku
   const { version } = header.data;
   if (version > BACKUP_VERSION) throw new BackupError({ type: 'newerVersion', version });
 
-  const file = validateValue(envelopeSchema, document, () => null);
+  const { data: file, error } = envelopeSchema.safeParse(document, PARSE_OPTIONS);
+  if (error) throw createFieldError(error, null);
   if (file.workouts.length > 0 && !file.sets) {
     throw new BackupError({ type: 'invalidField', record: null, field: 'sets', fault: 'missing' });
   }
@@ -97,34 +101,29 @@ function decodeCollection<FileRecord extends { id: string }, Decoded>(
   schema: z.ZodType<FileRecord>,
   decodeRecord: (record: FileRecord) => Decoded,
 ): Decoded[] {
+  // The compiled schema gives the same results about ten times as fast.
+  const compiledSchema = z.compile(schema);
   const ids = new Set<string>();
+
+  function locateRecord(index: number): RecordLocation {
+    return { collection, index, id: identifiedSchema.safeParse(values[index]).data?.id ?? null };
+  }
+
   return values.map((value, index) => {
-    const locateRecord = (): RecordLocation => ({
-      collection,
-      index,
-      id: identifiedSchema.safeParse(value).data?.id ?? null,
-    });
-    const record = validateValue(schema, value, locateRecord);
-    if (ids.has(record.id)) throw new BackupError({ type: 'duplicateId', record: locateRecord() });
+    const { data: record, error } = compiledSchema.safeParse(value, PARSE_OPTIONS);
+    if (error) throw createFieldError(error, locateRecord(index));
+    if (ids.has(record.id))
+      throw new BackupError({ type: 'duplicateId', record: locateRecord(index) });
     ids.add(record.id);
     return decodeRecord(record);
   });
 }
 
-function validateValue<Output>(
-  schema: z.ZodType<Output>,
-  value: unknown,
-  locateRecord: () => RecordLocation | null,
-): Output {
-  const result = schema.safeParse(value, { reportInput: true });
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  throw new BackupError({
-    type: 'invalidField',
-    record: locateRecord(),
-    field: issue.path.join('.'),
-    fault: classifyIssue(issue),
-  });
+/** Describes the first issue of `error`. */
+function createFieldError(error: z.ZodError, record: RecordLocation | null): BackupError {
+  const [issue] = error.issues;
+  const field = issue.path.join('.');
+  return new BackupError({ type: 'invalidField', record, field, fault: classifyIssue(issue) });
 }
 
 function classifyIssue(issue: z.core.$ZodIssue): FieldFault {

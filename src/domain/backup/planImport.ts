@@ -31,7 +31,7 @@ export interface MergeCounts {
 
 export type ImportCounts = Record<MergedCollection, MergeCounts>;
 
-export interface ImportPlan {
+interface ImportPlan {
   /** The records to write. */
   changes: BackupData;
   counts: ImportCounts;

@@ -12,7 +12,7 @@ import {
 } from '../../domain/backup/backupData';
 import { BackupError } from '../../domain/backup/backupError';
 import { parseBackup, type ParsedBackup } from '../../domain/backup/parseBackup';
-import { planImport, type ImportCounts, type ImportPlan } from '../../domain/backup/planImport';
+import { planImport, type ImportCounts } from '../../domain/backup/planImport';
 import type { ExerciseRecord } from '../../domain/exercises/catalogRecords';
 import type { Language } from '../../domain/language';
 import type { PickedFile } from '../files';
@@ -34,14 +34,15 @@ export async function previewImport(
     throw new BackupError({ type: 'unreadable' });
   });
   const backup = parseBackup(text, language);
-  const { counts } = await database.read((connection) => createPlan(connection, backup.data));
+  const counts = await database.read((connection) => checkMerge(connection, backup.data));
   return { ...backup, fileName: file.name, counts };
 }
 
-async function createPlan(connection: SqlConnection, data: BackupData): Promise<ImportPlan> {
-  const plan = planImport(data, await loadLocalVersions(connection));
-  const id = await findConflictingSetId(connection, plan.changes);
-  if (id === null) return plan;
+/** Returns what a merge of `data` would change. Rejects when one of its set ids is in use. */
+async function checkMerge(connection: SqlConnection, data: BackupData): Promise<ImportCounts> {
+  const { changes, counts } = planImport(data, await loadLocalVersions(connection));
+  const id = await findConflictingSetId(connection, changes);
+  if (id === null) return counts;
   const index = data.sets.findIndex((set) => set.id === id);
   throw new BackupError({ type: 'duplicateId', record: { collection: 'sets', index, id } });
 }
@@ -70,7 +71,7 @@ export async function applyImport(
   try {
     const replacedFileNames = await database.write(async (connection) => {
       // The plan is made again, because the database may have changed since the preview.
-      const { changes } = await createPlan(connection, data);
+      const { changes } = planImport(data, await loadLocalVersions(connection));
       const exercises: ExerciseRecord[] = [];
       for (const { pictureBase64, ...exercise } of changes.exercises) {
         const pictureFileName = pictureBase64 && (await storePicture(pictureBase64));
