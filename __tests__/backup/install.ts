@@ -6,6 +6,7 @@ import type { SqlConnection } from '../../src/db/database';
 import { openDatabase } from '../../src/db/openDatabase';
 import { loadStoredData, writeStoredData } from '../../src/db/repositories/backupRepository';
 import type { BackupData } from '../../src/domain/backup/backupData';
+import type { BackupDependencies } from '../../src/services/backup/backupDependencies';
 import { createBackupFile } from '../../src/services/backup/exportBackup';
 import { applyImport, previewImport } from '../../src/services/backup/importBackup';
 import type { PickedFile } from '../../src/services/files';
@@ -60,11 +61,11 @@ export function toPickedFile(text: string): PickedFile {
   return { name: 'backup.json', sizeBytes: Buffer.byteLength(text), readText: async () => text };
 }
 
-export async function exportText(install: Install): Promise<string> {
+export async function exportText(install: BackupDependencies): Promise<string> {
   return (await createBackupFile(install, ENGLISH_NAMING, ignoreProgress)).text;
 }
 
-export async function importText(install: Install, text: string) {
+export async function importText(install: BackupDependencies, text: string) {
   const { data, counts } = await previewImport(install, toPickedFile(text), 'en');
   await applyImport(install, data, ignoreProgress);
   return counts;

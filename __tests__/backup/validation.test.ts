@@ -2,13 +2,21 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MAX_BACKUP_BYTES } from '../../src/domain/backup/backupData';
 import { parseBackup } from '../../src/domain/backup/parseBackup';
+import { BUNDLED_EXERCISES_BY_ID } from '../../src/domain/exercises/bundledCatalog';
 import type { Language } from '../../src/domain/language';
 import { createI18n } from '../../src/i18n/createI18n';
 import { describeBackupError } from '../../src/i18n/describeBackupError';
 import { previewImport } from '../../src/services/backup/importBackup';
 import type { PickedFile } from '../../src/services/files';
 import { createSet, createWorkout } from '../history/records';
-import { createInstall, EMPTY_DATA, importText, readRecords, toPickedFile } from './install';
+import {
+  createInstall,
+  EMPTY_DATA,
+  exportText,
+  importText,
+  readRecords,
+  toPickedFile,
+} from './install';
 
 const TEXT = readFileSync(join(__dirname, 'fixtures/requiredFieldsOnly.json'), 'utf8');
 
@@ -58,6 +66,30 @@ describe('a file with only the required fields', () => {
     });
   });
 
+  test('does not rename a built-in category to one of its own names', () => {
+    const category = { id: 'legs', name: 'Legs', sortOrder: 4, builtIn: true, deleted: false };
+    const { categories } = parseBackup(replaceValue('categories.1', category), 'zh').data;
+    expect(categories[1].name).toBeNull();
+  });
+
+  test('does not replace the translated steps of a built-in exercise with the English ones', () => {
+    const text = replaceValue('exercises.1.steps', BUNDLED_EXERCISES_BY_ID.get('squat')?.steps.en);
+    expect(parseBackup(text, 'zh').data.exercises[1].steps).toBeNull();
+  });
+
+  test('keeps the muscles of a built-in exercise when it names no known one', () => {
+    const text = replaceValue('exercises.1.muscles', ['paha depan']);
+    expect(parseBackup(text, 'id').data.exercises[1].primaryMuscles).toBeNull();
+  });
+
+  test('can be exported again when it has a built-in exercise that this version lacks', async () => {
+    const install = await createInstall();
+    await importText(install, replaceValue('exercises.1.id', 'sissy-squat'));
+    const target = await createInstall();
+    await importText(target, await exportText(install));
+    expect(await readRecords(target)).toEqual(await readRecords(install));
+  });
+
   test('imports', async () => {
     const counts = await importText(await createInstall(), TEXT);
     expect(Object.values(counts).map((count) => count.addedCount)).toEqual([2, 1, 1, 1, 1, 2, 6]);
@@ -97,6 +129,16 @@ describe('a bad file', () => {
     ['weights.0.kg', 935, 'Weight 1 (id “weight-1”) has a value out of range in “kg”.'],
     ['weights.0.kg', '61.5', 'Weight 1 (id “weight-1”) has an invalid value in “kg”.'],
     ['heights.0.date', '2026-02-30', 'Height 1 (id “height-1”) has an invalid value in “date”.'],
+    [
+      'sets.0.endedAt',
+      '0001-01-01T00:00:00Z',
+      'Set 1 (id “s1”) has an invalid value in “endedAt”.',
+    ],
+    [
+      'sets.0.endedAt',
+      '9999-12-31T23:59:59-08:00',
+      'Set 1 (id “s1”) has an invalid value in “endedAt”.',
+    ],
     ['sets.1.repsDone', undefined, 'Set 2 (id “s2”) has no “repsDone”.'],
     ['sets.0.id', undefined, 'Set 1 has no “id”.'],
     ['shapes.0', null, 'Body shape 1 can’t be read.'],

@@ -217,6 +217,14 @@ describe('weight change', () => {
     expect(calculateWeightChange({ history, period, unit: 'kg', today: TODAY })).toEqual(expected);
   });
 
+  test('weights shown with two decimals are not rounded before the subtraction', () => {
+    const history = createHistory({
+      weights: [createWeight('2026-08-01', 80.25), createWeight(TODAY, 80.04)],
+    });
+    const change = calculateWeightChange({ history, period: 'all', unit: 'kg', today: TODAY });
+    expect(change?.difference).toBe(-0.2);
+  });
+
   test('one weight has no change', () => {
     const history = createHistory();
     expect(calculateWeightChange({ history, period: 'all', unit: 'kg', today: TODAY })).toBeNull();

@@ -26,6 +26,10 @@ describe('parseDecimal', () => {
     },
   );
 
+  test.each(['1,000', '1.050', '２，２００'])('rejects %j, which may be in thousands', (text) => {
+    expect(parseDecimal(text)).toBeNull();
+  });
+
   test('a comma and a point give the same number', () => {
     fc.assert(
       fc.property(fc.nat(999), fc.nat(99), (whole, fraction) => {

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** Both limits are inclusive. */
 export interface Range {
   min: number;
@@ -10,4 +12,8 @@ export function isInRange(value: number, range: Range): boolean {
 
 export function clampToRange(value: number, range: Range): number {
   return Math.min(range.max, Math.max(range.min, value));
+}
+
+export function createRangeSchema(range: Range): z.ZodNumber {
+  return z.number().min(range.min).max(range.max);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SEXES } from './body/bodyRecords';
 import { LANGUAGES, type Language } from './language';
-import type { Range } from './range';
+import { createRangeSchema, type Range } from './range';
 import { WEIGHT_UNITS } from './units/weight';
 import { DEFAULT_PARAMETERS, PARAMETER_LIMITS, SPEED_STEP_SEC } from './workout/parameters';
 
@@ -9,10 +9,6 @@ export const COUNTDOWN_LIMITS_SEC: Range = { min: 3, max: 10 };
 
 /** 0 turns reminders off. */
 export const REMINDER_LIMITS_SEC: Range = { min: 0, max: 300 };
-
-function createRangeSchema(range: Range): z.ZodNumber {
-  return z.number().min(range.min).max(range.max);
-}
 
 export const workoutParametersSchema = z.object({
   reps: createRangeSchema(PARAMETER_LIMITS.reps).int(),

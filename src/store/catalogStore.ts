@@ -5,6 +5,7 @@ import {
   upsertCategoryRecord,
   upsertExerciseRecord,
 } from '../db/repositories/catalogRepository';
+import { getNextUpdatedAt } from '../domain/backup/getNextUpdatedAt';
 import { buildCatalog } from '../domain/exercises/buildCatalog';
 import {
   applyBuiltInRestoration,
@@ -18,10 +19,16 @@ import {
   type CatalogChanges,
   type ExerciseDraft,
 } from '../domain/exercises/catalogEdits';
-import type { CatalogRecords, CategoryRecord } from '../domain/exercises/catalogRecords';
+import type { CatalogRecords } from '../domain/exercises/catalogRecords';
 import type { Catalog } from '../domain/exercises/exercise';
 import type { Language } from '../domain/language';
 import type { Services } from '../services/services';
+
+/**
+ * A reorder rewrites every item of a list. With the current time as `updatedAt`, those records
+ * would win an import against real edits, so they advance by only 1 ms.
+ */
+const REORDER_EPOCH_MS = 0;
 
 interface CatalogSnapshot {
   catalog: Catalog;
@@ -61,10 +68,13 @@ export async function createCatalogStore({
   const initialRecords = await database.read(loadCatalogRecords);
 
   return createStore<CatalogState>((setState) => {
-    async function commitEdit(edit: (records: CatalogRecords) => CatalogChanges): Promise<void> {
+    async function commitEdit(
+      edit: (records: CatalogRecords) => CatalogChanges,
+      epochMs = services.clock.getEpochMs(),
+    ): Promise<void> {
       const { previous, current } = await database.write(async (connection) => {
         const records = await loadCatalogRecords(connection);
-        await writeChanges(connection, edit(records), services.clock.getEpochMs());
+        await writeChanges(connection, edit(records), epochMs);
         return { previous: records, current: await loadCatalogRecords(connection) };
       });
       setState(createSnapshot(current));
@@ -101,8 +111,10 @@ export async function createCatalogStore({
         ),
       deleteCategory: (id) => commitEdit((records) => applyCategoryDeletion(records, id)),
       deleteExercise: (id) => commitEdit((records) => applyExerciseDeletion(records, [id])),
-      reorderCategories: (ids) => commitEdit((records) => applyCategoryOrder(records, ids)),
-      reorderExercises: (ids) => commitEdit((records) => applyExerciseOrder(records, ids)),
+      reorderCategories: (ids) =>
+        commitEdit((records) => applyCategoryOrder(records, ids), REORDER_EPOCH_MS),
+      reorderExercises: (ids) =>
+        commitEdit((records) => applyExerciseOrder(records, ids), REORDER_EPOCH_MS),
     };
   });
 }
@@ -117,13 +129,17 @@ async function writeChanges(
   { categories = [], exercises = [] }: CatalogChanges,
   epochMs: number,
 ): Promise<void> {
-  // An edit must win over the version that it replaces, even after the system clock was set back.
-  const getUpdatedAt = (record: CategoryRecord): number => Math.max(epochMs, record.updatedAt + 1);
   for (const record of categories) {
-    await upsertCategoryRecord(connection, { ...record, updatedAt: getUpdatedAt(record) });
+    await upsertCategoryRecord(connection, {
+      ...record,
+      updatedAt: getNextUpdatedAt(record, epochMs),
+    });
   }
   for (const record of exercises) {
-    await upsertExerciseRecord(connection, { ...record, updatedAt: getUpdatedAt(record) });
+    await upsertExerciseRecord(connection, {
+      ...record,
+      updatedAt: getNextUpdatedAt(record, epochMs),
+    });
   }
 }
 

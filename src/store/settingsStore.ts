@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database } from '../db/database';
 import { listSettingRecords, upsertSettingRecord } from '../db/repositories/settingsRepository';
+import { getNextUpdatedAt } from '../domain/backup/getNextUpdatedAt';
 import { createDefaultSettings, type Settings } from '../domain/settings';
 import type { Services } from '../services/services';
 
@@ -34,10 +35,13 @@ export async function createSettingsStore({
   return createStore<SettingsState>((setState) => ({
     settings: initialSettings,
     async changeSetting(key, value) {
-      const updatedAt = services.clock.getEpochMs();
-      await database.write((connection) =>
-        upsertSettingRecord(connection, { key, value, updatedAt }),
-      );
+      await database.write(async (connection) => {
+        const previous = (await listSettingRecords(connection)).find(
+          (record) => record.key === key,
+        );
+        const updatedAt = getNextUpdatedAt(previous, services.clock.getEpochMs());
+        await upsertSettingRecord(connection, { key, value, updatedAt });
+      });
       setState(({ settings }) => ({ settings: { ...settings, [key]: value } }));
     },
     async reloadSettings() {

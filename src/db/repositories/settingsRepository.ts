@@ -2,7 +2,7 @@ import type { Settings } from '../../domain/settings';
 import type { SqlConnection } from '../database';
 
 /** A setting that the user changed. A setting without a record has its default value. */
-export interface SettingRecord {
+interface SettingRecord {
   key: keyof Settings;
   value: Settings[keyof Settings];
   updatedAt: number;

@@ -1,14 +1,16 @@
 // Converts validated file records to the app's records, and fills in the optional fields.
 import type { DatedEntry } from '../body/bodyRecords';
+import { BUNDLED_CATEGORIES_BY_ID, BUNDLED_EXERCISES_BY_ID } from '../exercises/bundledCatalog';
 import type { CategoryRecord } from '../exercises/catalogRecords';
 import { MUSCLE_GROUPS, type MuscleGroup } from '../exercises/exercise';
 import { splitWords } from '../exercises/splitWords';
 import type { SetRecord, Workout } from '../history/workoutRecords';
-import type { Language } from '../language';
+import { LANGUAGES, type Language, type Localized } from '../language';
 import { toLocalDate, type LocalDate } from '../localDate';
 import type { BackupExercise, BackupSetting } from './backupData';
 import {
   fileSettingsSchema,
+  type FileCatalogItem,
   type FileCategory,
   type FileDatedEntry,
   type FileEnvelope,
@@ -66,22 +68,47 @@ export function decodeDatedEntry<Entry extends FileDatedEntry>(
   return { ...entry, updatedAt: Date.parse(entry.updatedAt ?? entry.date) };
 }
 
-export function decodeCategory(category: FileCategory): CategoryRecord {
+function decodeCatalogItem(item: FileCatalogItem): Omit<CategoryRecord, 'name'> {
   return {
-    id: category.id,
-    name: category.name,
-    sortOrder: category.sortOrder,
-    isDeleted: category.deleted,
-    updatedAt: parseUpdatedAt(category.updatedAt),
+    id: item.id,
+    sortOrder: item.sortOrder,
+    isDeleted: item.deleted,
+    updatedAt: parseUpdatedAt(item.updatedAt),
   };
 }
 
-/** Muscles are free text in the file. "Upper back" matches `upperBack`. */
+/**
+ * A record without `updatedAt` spells out the bundled text in one language. Stored as an edit,
+ * that text would replace its translations, so it becomes null.
+ */
+function omitBundledText<Text>(
+  item: FileCatalogItem,
+  text: Text,
+  bundledTexts: Localized<Text> | undefined,
+): Text | null {
+  if (item.updatedAt !== undefined || !bundledTexts) return text;
+  const json = JSON.stringify(text);
+  return LANGUAGES.some((code) => JSON.stringify(bundledTexts[code]) === json) ? null : text;
+}
+
+export function decodeCategory(category: FileCategory): CategoryRecord {
+  const bundledNames = BUNDLED_CATEGORIES_BY_ID.get(category.id)?.names;
+  return {
+    ...decodeCatalogItem(category),
+    name: omitBundledText(category, category.name, bundledNames),
+  };
+}
+
+/**
+ * Muscles are free text in the file. "Upper back" matches `upperBack`. A list of only unknown
+ * names gives null, so that a built-in exercise keeps its muscles.
+ */
 function selectKnownMuscles(names: string[] | null | undefined): MuscleGroup[] | null {
-  const keys = names?.map((name) => splitWords(name).join(''));
-  return (
-    keys?.flatMap((key) => MUSCLE_GROUPS.filter((muscle) => muscle.toLowerCase() === key)) ?? null
-  );
+  if (!names) return null;
+  const muscles = names
+    .map((name) => splitWords(name).join(''))
+    .flatMap((key) => MUSCLE_GROUPS.filter((muscle) => muscle.toLowerCase() === key));
+  return names.length > 0 && muscles.length === 0 ? null : muscles;
 }
 
 /** A rename is the same in every language, so differing names of a built-in are bundled ones. */
@@ -93,9 +120,14 @@ function decodeExerciseName({ names, builtIn }: FileExercise, language: Language
 
 export function decodeExercise(exercise: FileExercise, language: Language): BackupExercise {
   return {
-    ...decodeCategory({ ...exercise, name: decodeExerciseName(exercise, language) }),
+    ...decodeCatalogItem(exercise),
+    name: decodeExerciseName(exercise, language),
     categoryId: exercise.categoryId,
-    steps: exercise.steps,
+    steps: omitBundledText(
+      exercise,
+      exercise.steps,
+      BUNDLED_EXERCISES_BY_ID.get(exercise.id)?.steps,
+    ),
     primaryMuscles: selectKnownMuscles(exercise.muscles),
     secondaryMuscles: selectKnownMuscles(exercise.secondaryMuscles),
     equipment: exercise.equipment ?? null,

@@ -10,16 +10,17 @@ import {
 import { SEXES } from '../body/bodyRecords';
 import { EQUIPMENT_TYPES } from '../exercises/exercise';
 import { LANGUAGES } from '../language';
-import type { Range } from '../range';
+import { createRangeSchema } from '../range';
 import { settingsSchema, workoutParametersSchema } from '../settings';
 import { COUNT_MODES, LOAD_LIMITS_KG, PARAMETER_LIMITS } from '../workout/parameters';
 
-function createRangeSchema(range: Range): z.ZodNumber {
-  return z.number().min(range.min).max(range.max);
-}
+/** Excludes placeholder years such as 1 and 9999, which a time zone can move out of ISO 8601. */
+const TIME_LIMITS = { min: '1901', max: '9000' };
 
 const idSchema = z.string().min(1);
-const timeSchema = z.iso.datetime({ offset: true });
+const timeSchema = z.iso
+  .datetime({ offset: true })
+  .refine((time) => time >= TIME_LIMITS.min && time < TIME_LIMITS.max);
 const dateSchema = z.iso.date().refine((date) => date >= EARLIEST_ENTRY_DATE);
 const countSchema = z.int().min(0).max(PARAMETER_LIMITS.reps.max);
 const durationSchema = z.int().min(0);
@@ -131,6 +132,7 @@ export const envelopeSchema = z.object({
 export type FileWorkout = z.infer<typeof workoutSchema>;
 export type FileSet = z.infer<typeof setSchema>;
 export type FileDatedEntry = z.infer<typeof datedEntrySchema>;
+export type FileCatalogItem = z.infer<typeof catalogItemSchema>;
 export type FileCategory = z.infer<typeof categorySchema>;
 export type FileExercise = z.infer<typeof exerciseSchema>;
 export type FileEnvelope = z.infer<typeof envelopeSchema>;

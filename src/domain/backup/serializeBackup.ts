@@ -14,6 +14,7 @@ import {
 import { BackupError } from './backupError';
 import {
   fileSettingsSchema,
+  type FileCatalogItem,
   type FileCategory,
   type FileDatedEntry,
   type FileExercise,
@@ -56,28 +57,29 @@ function encodeDatedEntry(entry: DatedEntry): FileDatedEntry {
   return { ...entry, updatedAt: toIsoTime(entry.updatedAt) };
 }
 
-function encodeCatalogItem(
-  item: CategoryRecord,
-  bundledItemsById: ReadonlyMap<string, unknown>,
-): Omit<FileCategory, 'name'> {
+function encodeCatalogItem(item: CategoryRecord, isBuiltIn: boolean): FileCatalogItem {
   return {
     id: item.id,
     sortOrder: item.sortOrder,
-    builtIn: bundledItemsById.has(item.id),
+    builtIn: isBuiltIn,
     deleted: item.isDeleted,
     updatedAt: toIsoTime(item.updatedAt),
   };
 }
 
+// An imported record of a built-in item that this version lacks is recognised by its null fields.
 function encodeCategory(category: CategoryRecord): FileCategory {
-  return { ...encodeCatalogItem(category, BUNDLED_CATEGORIES_BY_ID), name: category.name };
+  const { id, name } = category;
+  const isBuiltIn = BUNDLED_CATEGORIES_BY_ID.has(id) || name === null;
+  return { ...encodeCatalogItem(category, isBuiltIn), name };
 }
 
 function encodeExercise(exercise: BackupExercise): FileExercise {
-  const { name } = exercise;
+  const { id, name, categoryId } = exercise;
+  const isBuiltIn = BUNDLED_EXERCISES_BY_ID.has(id) || name === null || categoryId === null;
   return {
-    ...encodeCatalogItem(exercise, BUNDLED_EXERCISES_BY_ID),
-    categoryId: exercise.categoryId,
+    ...encodeCatalogItem(exercise, isBuiltIn),
+    categoryId,
     names: name === null ? null : { en: name, id: name, zh: name },
     steps: exercise.steps,
     muscles: exercise.primaryMuscles,

@@ -4,7 +4,7 @@ import type { Sex } from './bodyRecords';
 
 export type Verdict = 'underweight' | 'healthy' | 'muscular' | 'slightlyHighFat' | 'excessFat';
 
-export interface BodyMeasurements {
+interface BodyMeasurements {
   sex: Sex;
   /** Null when the birth date is unknown. */
   ageYears: number | null;
@@ -13,7 +13,7 @@ export interface BodyMeasurements {
   bodyFatPercent: number;
 }
 
-export interface BodyEvaluation {
+interface BodyEvaluation {
   /** Rounded to one decimal, as displayed. */
   bmi: number;
   /** Rounded to one decimal, as displayed. */

@@ -16,7 +16,7 @@ import {
 
 export type BodyProfile = Pick<Settings, 'sex' | 'birthDate'>;
 
-export type VerdictReason =
+type VerdictReason =
   | 'lowBmi'
   | 'lowFatAndMuscle'
   | 'fatWithinBand'
@@ -25,7 +25,7 @@ export type VerdictReason =
   | 'fatAboveBand'
   | 'fatFarAboveBand';
 
-export interface VerdictAssessment {
+interface VerdictAssessment {
   status: 'verdict';
   verdict: Verdict;
   reason: VerdictReason;
@@ -43,7 +43,7 @@ export type PendingStatus =
   | 'missingBirthDate'
   | 'minor';
 
-export type Assessment = VerdictAssessment | { status: PendingStatus };
+type Assessment = VerdictAssessment | { status: PendingStatus };
 
 /** The latest entry of each kind, and what follows from them. */
 export interface BodySummary {

@@ -12,13 +12,14 @@ export function getWeightDecimalCount(kg: number, unit: WeightUnit): number {
   return !isConverted && hasAtMostDecimals(value, 2) && !hasAtMostDecimals(value, 1) ? 2 : 1;
 }
 
-/** Subtracts the one-decimal values in `unit`, so that the result agrees with what is shown. */
+/** Subtracts the values as they are displayed in `unit`, and rounds the result to one decimal. */
 export function calculateWeightDifference(
   earlierKg: number,
   laterKg: number,
   unit: WeightUnit,
 ): number {
-  const toDisplayed = (kg: number): number => roundTo(fromKilograms(kg, unit), 1);
+  const toDisplayed = (kg: number): number =>
+    roundTo(fromKilograms(kg, unit), getWeightDecimalCount(kg, unit));
   return roundTo(toDisplayed(laterKg) - toDisplayed(earlierKg), 1);
 }
 

@@ -34,7 +34,7 @@ const CUSTOM_EXERCISE_DEFAULTS: Omit<BundledExercise, 'id'> = {
 export function buildCatalog(records: CatalogRecords): Catalog {
   const categories = listVisibleRecords(
     BUNDLED_CATEGORIES,
-    records.categories,
+    restoreUsedCategories(records),
     createCategoryRecord,
   ).map(buildCategory);
 
@@ -51,6 +51,21 @@ export function buildCatalog(records: CatalogRecords): Catalog {
 
   const exercises = [...exercisesByCategoryId.values()].flat();
   return { categories, exercises, exercisesById: indexById(exercises), exercisesByCategoryId };
+}
+
+/**
+ * An import can delete a custom category without the exercises that the other phone never had.
+ * Nothing else restores such a category, so it stays for as long as it holds one.
+ */
+function restoreUsedCategories({ categories, exercises }: CatalogRecords): CategoryRecord[] {
+  const usedIds = new Set(
+    exercises.filter(({ isDeleted }) => !isDeleted).map(({ categoryId }) => categoryId),
+  );
+  return categories.map((record) =>
+    usedIds.has(record.id) && !BUNDLED_CATEGORIES_BY_ID.has(record.id)
+      ? { ...record, isDeleted: false }
+      : record,
+  );
 }
 
 /**

@@ -23,7 +23,7 @@ type FormErrorCode =
   | 'tooManySteps'
   | 'stepTooLong';
 
-export type FormatFormError = (code: FormErrorCode, limits?: Partial<Range>) => string;
+type FormatFormError = (code: FormErrorCode, limits?: Partial<Range>) => string;
 
 export interface FormContext {
   /** Every exercise or every category, including the edited one. */
@@ -34,7 +34,7 @@ export interface FormContext {
   formatError: FormatFormError;
 }
 
-export interface CategoryFormValues {
+interface CategoryFormValues {
   name: string;
 }
 

@@ -4,7 +4,7 @@ const CENTIMETERS_PER_INCH = 2.54;
 
 export const INCHES_PER_FOOT = 12;
 
-export interface FeetAndInches {
+interface FeetAndInches {
   feet: number;
   inches: number;
 }

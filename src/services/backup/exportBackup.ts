@@ -22,7 +22,8 @@ export async function createBackupFile(
   const exercises: BackupExercise[] = [];
   for (const { pictureFileName, ...exercise } of stored.exercises) {
     const pictureBase64 = pictureFileName && (await services.pictures.readBase64(pictureFileName));
-    exercises.push({ ...exercise, pictureBase64 });
+    // An empty picture file counts as a missing one, since import refuses empty base64.
+    exercises.push({ ...exercise, pictureBase64: pictureBase64 || null });
   }
   const exportedAt = services.clock.getEpochMs();
   return {

@@ -13,7 +13,7 @@ export interface Position {
   y: number;
 }
 
-export interface BandLayout {
+interface BandLayout {
   band: Band;
   top: number;
   height: number;
