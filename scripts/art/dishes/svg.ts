@@ -11,7 +11,7 @@ export type Area = readonly [x: number, y: number, radiusX: number, radiusY?: nu
 export type Drawing = (random: Random) => string;
 
 /** Equal definitions get equal ids, so a repeated definition is harmless. */
-export function createId(definition: string): string {
+function createId(definition: string): string {
   return `id${createHash('sha256').update(definition).digest('hex').slice(0, 12)}`;
 }
 
