@@ -131,6 +131,13 @@ describe('a set of reps', () => {
     expect(getSpeech().at(-1)).toEqual([50.04, '50']);
   });
 
+  test('stays after the earlier sets when the system clock is set back', async () => {
+    const app = await createRestingApp({ sets: 2 });
+    app.clock.shiftEpoch(-HOUR_MS);
+    await advanceToPhase(app, 'idle');
+    expect(await readSets(app)).toMatchObject([{ setIndex: 0 }, { setIndex: 1 }]);
+  });
+
   test('is unaffected when the system clock moves by an hour', async () => {
     const app = await createWorkingApp({ reps: 4, restSec: 30 });
     await app.clock.advanceTime(3000);

@@ -120,7 +120,8 @@ export function saveSet(transition: Transition): void {
     tempoSec: roundTo(progress.workMs / 1000 / repCount, 2),
     workSec: Math.round(progress.workMs / 1000),
     restSec: 0,
-    endedAt: progress.lastRepAt,
+    // Sets are listed by `endedAt`, so a system clock that was set back must not reorder them.
+    endedAt: Math.max(progress.lastRepAt, (session.lastSet?.endedAt ?? session.startedAt) + 1),
     localDate: toLocalDate(progress.lastRepAt),
   };
   writes.push({ type: 'insertSet', set });
