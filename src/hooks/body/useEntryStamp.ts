@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { getNextUpdatedAt } from '../../domain/backup/getNextUpdatedAt';
 import type { DatedEntry } from '../../domain/body/bodyRecords';
 import { useAppStores } from '../useAppStores';
 
@@ -11,5 +12,5 @@ export function useEntryStamp(
 ): () => Pick<DatedEntry, 'id' | 'updatedAt'> {
   const { services } = useAppStores();
   const [id] = useState(() => editedEntry?.id ?? services.createId());
-  return () => ({ id, updatedAt: services.clock.getEpochMs() });
+  return () => ({ id, updatedAt: getNextUpdatedAt(editedEntry, services.clock.getEpochMs()) });
 }
