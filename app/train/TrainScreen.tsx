@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ExerciseDetailSheet } from '../../components/exercises/ExerciseDetailSheet';
@@ -20,6 +20,7 @@ import {
   type EntryName,
   type ValueEntry,
 } from '../../src/hooks/train/useValueEntry';
+import { useAppStores } from '../../src/hooks/useAppStores';
 import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { spacing } from '../../src/theme';
 
@@ -30,12 +31,22 @@ export function TrainScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { workoutStore } = useAppStores();
   const sendCommand = useSendCommand();
   const createEntry = useValueEntry();
   const [entry, setEntry] = useState<ValueEntry | null>(null);
   const [shownExerciseId, setShownExerciseId] = useState<string | null>(null);
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const openEntry = (name: EntryName): void => setEntry(createEntry(name));
+
+  // An open entry describes the exercise that was loaded, and must not be applied to the next one.
+  useEffect(
+    () =>
+      workoutStore.subscribe(({ workout }, previous) => {
+        if (workout.exercise?.id !== previous.workout.exercise?.id) setEntry(null);
+      }),
+    [workoutStore],
+  );
 
   // With large text these rows scroll too, or they would leave no room for the counter.
   const topRows = (

@@ -1,16 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findDateError } from '../../src/domain/body/entryForms';
-import { addDays, type LocalDate } from '../../src/domain/localDate';
+import type { LocalDate } from '../../src/domain/localDate';
 import { useAppStores } from '../../src/hooks/useAppStores';
 import { useSave } from '../../src/hooks/useSave';
 import { useToday } from '../../src/hooks/useToday';
 import { Button } from '../ui/Button';
+import { BirthDateField } from './BirthDateField';
 import type { EntryFormProps } from './entryFormProps';
-import { PastDateField } from './PastDateField';
-
-/** The picker opens about 30 years back, near most users' birth dates. */
-const INITIAL_AGE_DAYS = 30 * 365;
 
 export function BirthDateForm({ onDirtyChange, onSaved }: EntryFormProps<never>): ReactNode {
   const { t } = useTranslation();
@@ -26,10 +23,8 @@ export function BirthDateForm({ onDirtyChange, onSaved }: EntryFormProps<never>)
 
   return (
     <>
-      <PastDateField
-        label={t('settings.birthDate')}
+      <BirthDateField
         value={birthDate}
-        initialDate={addDays(today, -INITIAL_AGE_DAYS)}
         errorCode={errorCode}
         onChange={(date) => {
           setBirthDate(date);

@@ -10,8 +10,8 @@ import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import type { EntryFormProps } from './entryFormProps';
+import { FormDateField } from './FormDateField';
 import { MeasurementField } from './MeasurementField';
-import { PastDateField } from './PastDateField';
 
 const FIELDS_BY_UNIT = {
   cm: [{ name: 'centimeters', labelKey: 'body.kinds.height', unit: 'cm', example: 172 }],
@@ -68,17 +68,7 @@ export function HeightForm({
           />
         ))}
       </View>
-      <Controller
-        control={control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <PastDateField
-            value={field.value}
-            errorCode={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormDateField control={control} name="date" />
       <Button label={t('common.save')} onPress={submitForm} />
     </>
   );

@@ -5,7 +5,7 @@ import type { LocalDate } from '../../src/domain/localDate';
 import { useToday } from '../../src/hooks/useToday';
 import { DateField } from '../ui/DateField';
 
-interface PastDateFieldProps {
+export interface PastDateFieldProps {
   label?: string;
   value: LocalDate | null;
   initialDate?: LocalDate;

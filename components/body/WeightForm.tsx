@@ -10,8 +10,8 @@ import { useWeightForm } from '../../src/hooks/body/useWeightForm';
 import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import type { EntryFormProps } from './entryFormProps';
+import { FormDateField } from './FormDateField';
 import { MeasurementField } from './MeasurementField';
-import { PastDateField } from './PastDateField';
 
 const EXAMPLE_WEIGHTS = { kg: 72.5, lb: 160.5 };
 
@@ -67,17 +67,7 @@ export function WeightForm({
         getOptionLabel={(option) => t(`common.units.${option}`)}
         onChange={changeUnit}
       />
-      <Controller
-        control={control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <PastDateField
-            value={field.value}
-            errorCode={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormDateField control={control} name="date" />
       <Button label={t('common.save')} onPress={submitForm} />
     </>
   );

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ENTRY_KINDS } from '../../src/domain/body/bodyHistory';
 import type { BodySummary } from '../../src/domain/body/summarizeBody';
-import { getTint, spacing } from '../../src/theme';
+import { spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Glow } from '../ui/Glow';
-import { Icon } from '../ui/Icon';
-import { Numeral } from '../ui/Numeral';
+import { StepNumber } from '../ui/StepNumber';
 import { Text } from '../ui/Text';
 import { ShapePicture } from './ShapePicture';
 
@@ -37,15 +36,7 @@ export function WelcomeCard({ summary, onAddWeight }: WelcomeCardProps): ReactNo
       </View>
       {ENTRY_KINDS.map((kind, index) => (
         <View key={kind} style={styles.step}>
-          <View style={styles.stepNumber}>
-            {summary[kind] ? (
-              <Icon name="checkmark" color="primary" />
-            ) : (
-              <Numeral size={18} color="primary">
-                {index + 1}
-              </Numeral>
-            )}
-          </View>
+          <StepNumber number={index + 1} isCompleted={Boolean(summary[kind])} />
           <View style={styles.stepText}>
             <Text variant="label">{t(`body.kinds.${kind}`)}</Text>
             <Text variant="caption" color="textMuted">
@@ -68,14 +59,6 @@ const styles = StyleSheet.create({
   pictures: { flexDirection: 'row', justifyContent: 'center' },
   introduction: { gap: spacing.xs },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stepNumber: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 18,
-    backgroundColor: getTint('primary'),
-  },
   stepText: { flex: 1 },
   button: { marginTop: spacing.xs },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../src/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../src/hooks/useIsNarrowWindow';
 import { getTint, radius, spacing } from '../../src/theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -9,9 +10,6 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ExercisePoster } from './ExercisePoster';
-
-/** Below this window width, in points, Start loses its label. */
-const MIN_WIDTH_FOR_START_LABEL = 370;
 
 interface CatalogRowProps {
   name: string;
@@ -32,7 +30,7 @@ export function CatalogRow({
 }: CatalogRowProps): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const isCompact = useWindowDimensions().width < MIN_WIDTH_FOR_START_LABEL || isLargeText;
+  const isCompact = useIsNarrowWindow() || isLargeText;
   const startLabel = t('exercises.startNamed', { name });
 
   function renderStartButton(): ReactNode {

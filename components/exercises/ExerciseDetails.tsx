@@ -29,7 +29,8 @@ export function ExerciseDetails({ exercise }: { exercise: Exercise }): ReactNode
   const countLabel = t(isTimed ? 'exercises.detail.time' : 'exercises.detail.reps');
   const speed = {
     label: t('common.parameters.speedSec'),
-    value: t('common.seconds', { value: formatDecimal(speedSec, language) }),
+    value: formatDecimal(speedSec, language),
+    unit: t('common.units.seconds'),
   };
   const stats: Stat[] = [
     {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getTint, radius, spacing } from '../../src/theme';
+import { spacing } from '../../src/theme';
+import { StepNumber } from '../ui/StepNumber';
 import { Text } from '../ui/Text';
 
 export function StepList({ steps }: { steps: string[] }): ReactNode {
@@ -11,11 +12,7 @@ export function StepList({ steps }: { steps: string[] }): ReactNode {
     <View role="list" style={styles.list}>
       {steps.map((step, index) => (
         <View key={index} role="listitem" accessible style={styles.step}>
-          <View style={styles.badge}>
-            <Text variant="smallLabel" color="primary">
-              {index + 1}
-            </Text>
-          </View>
+          <StepNumber number={index + 1} />
           <Text style={styles.text}>{step}</Text>
         </View>
       ))}
@@ -26,14 +23,5 @@ export function StepList({ steps }: { steps: string[] }): ReactNode {
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  badge: {
-    minWidth: 26,
-    minHeight: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.pill,
-    backgroundColor: getTint('primary'),
-  },
-  text: { flex: 1, paddingTop: 2 },
+  text: { flex: 1, paddingTop: 3 },
 });

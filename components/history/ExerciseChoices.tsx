@@ -29,7 +29,7 @@ export function ExerciseChoices({
   return (
     <>
       <TextField
-        label={t('history.workout.searchExercise')}
+        label={t('exercises.search.label')}
         value={query}
         onChangeText={setQuery}
         autoCapitalize="none"

@@ -4,10 +4,10 @@ import type { SetRecord } from '../../src/domain/history/workoutRecords';
 import { useHistoryFormat } from '../../src/hooks/history/useHistoryFormat';
 import { formatSetResult, formatSetTiming } from '../../src/i18n/formatSet';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../src/theme';
+import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { Badge } from './Badge';
 
 interface SetRowProps {
   set: SetRecord;

@@ -31,7 +31,7 @@ export function SetSheet({
   const { control, formState, handleSubmit } = useSetForm(set);
   const isTimed = set.countMode === 'seconds';
   const isPerSide = set.secondSideRepsDone !== null;
-  const secondsSuffix = t('history.set.secondsSuffix');
+  const secondsSuffix = t('common.units.seconds');
   const containerStyle = useIsLargeText() ? styles.fullWidthField : styles.field;
   const fieldProps = { control, selectTextOnFocus: true, containerStyle };
   const countProps = {
@@ -53,14 +53,10 @@ export function SetSheet({
         <FormTextField
           {...countProps}
           name="count"
-          label={isPerSide ? t('history.set.firstSide') : countLabel}
+          label={isPerSide ? t('train.firstSide') : countLabel}
         />
         {isPerSide && (
-          <FormTextField
-            {...countProps}
-            name="secondSideCount"
-            label={t('history.set.secondSide')}
-          />
+          <FormTextField {...countProps} name="secondSideCount" label={t('train.secondSide')} />
         )}
         <FormTextField
           {...fieldProps}

@@ -9,12 +9,12 @@ import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { formatDate } from '../../src/i18n/formatDate';
 import { formatWorkoutDuration } from '../../src/i18n/formatSet';
 import { colors, spacing } from '../../src/theme';
+import { Badge } from '../ui/Badge';
 import { cardStyles } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Numeral } from '../ui/Numeral';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { Badge } from './Badge';
 
 export const WorkoutRow = memo(function WorkoutRow({ workout, sets }: WorkoutWithSets): ReactNode {
   const format = useHistoryFormat();

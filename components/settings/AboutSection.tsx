@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import appConfig from '../../app.json';
 import { useAppNavigation } from '../../src/hooks/useAppNavigation';
-import { ActionRow } from './SettingsRow';
+import { ActionRow } from '../ui/ListRow';
 import { SettingsSection } from './SettingsSection';
 
 export function AboutSection(): ReactNode {

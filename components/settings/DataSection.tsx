@@ -7,8 +7,8 @@ import { useAppStores, useSetting, useShowToast } from '../../src/hooks/useAppSt
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { useSave } from '../../src/hooks/useSave';
 import { formatDate } from '../../src/i18n/formatDate';
+import { ActionRow } from '../ui/ListRow';
 import { BackupSheet } from './BackupSheet';
-import { ActionRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
 export function DataSection(): ReactNode {

@@ -4,8 +4,8 @@ import { LANGUAGES, type Localized } from '../../src/domain/language';
 import { WEIGHT_UNITS } from '../../src/domain/units/weight';
 import { useChangeSetting } from '../../src/hooks/settings/useChangeSetting';
 import { useSetting } from '../../src/hooks/useAppStores';
+import { ControlRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { ControlRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
 /** Each language names itself, so that it can be found from any other. */

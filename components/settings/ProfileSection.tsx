@@ -8,13 +8,11 @@ import { useChangeSetting } from '../../src/hooks/settings/useChangeSetting';
 import { useSetting, useShowToast } from '../../src/hooks/useAppStores';
 import { useToday } from '../../src/hooks/useToday';
 import { spacing } from '../../src/theme';
-import { PastDateField } from '../body/PastDateField';
+import { BirthDateField } from '../body/BirthDateField';
 import { Button } from '../ui/Button';
+import { ControlRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { ControlRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
-
-const INITIAL_BIRTH_DATE = '1995-01-01';
 
 export function ProfileSection(): ReactNode {
   const { t } = useTranslation();
@@ -52,13 +50,7 @@ export function ProfileSection(): ReactNode {
         />
       </ControlRow>
       <View style={styles.birthDate}>
-        <PastDateField
-          label={t('settings.birthDate')}
-          value={birthDate}
-          errorCode={dateErrorCode}
-          initialDate={INITIAL_BIRTH_DATE}
-          onChange={saveBirthDate}
-        />
+        <BirthDateField value={birthDate} errorCode={dateErrorCode} onChange={saveBirthDate} />
         {birthDate === null ? null : (
           <Button
             variant="plain"

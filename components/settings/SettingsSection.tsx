@@ -1,7 +1,7 @@
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../src/theme';
-import { Card } from '../ui/Card';
+import { spacing } from '../../src/theme';
+import { ListCard } from '../ui/ListCard';
 import { Text } from '../ui/Text';
 
 interface SettingsSectionProps {
@@ -17,11 +17,7 @@ export function SettingsSection({ title, footnote, children }: SettingsSectionPr
       <Text role="heading" variant="overline" color="textMuted" style={styles.outerText}>
         {title}
       </Text>
-      <Card style={styles.card}>
-        {Children.map(children, (row, index) => (
-          <View style={index > 0 && styles.divider}>{row}</View>
-        ))}
-      </Card>
+      <ListCard>{children}</ListCard>
       {footnote !== undefined && (
         <Text variant="caption" color="textMuted" style={styles.outerText}>
           {footnote}
@@ -34,6 +30,4 @@ export function SettingsSection({ title, footnote, children }: SettingsSectionPr
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginBottom: spacing.sm },
   outerText: { paddingHorizontal: spacing.xs },
-  card: { paddingVertical: 0 },
-  divider: { borderTopColor: colors.border, borderTopWidth: 1 },
 });

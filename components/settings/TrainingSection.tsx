@@ -6,8 +6,8 @@ import { COUNTDOWN_LIMITS_SEC, REMINDER_LIMITS_SEC } from '../../src/domain/sett
 import { useChangeSetting } from '../../src/hooks/settings/useChangeSetting';
 import { useSetting } from '../../src/hooks/useAppStores';
 import { formatClock } from '../../src/i18n/formatNumber';
+import { ControlRow, SwitchRow } from '../ui/ListRow';
 import { Stepper } from '../ui/Stepper';
-import { ControlRow, SwitchRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
 const REMINDER_STEP_SEC = 15;
@@ -44,13 +44,15 @@ function DurationRow({ name, limits, stepSec }: DurationRowProps): ReactNode {
   const { t } = useTranslation();
   const changeSetting = useChangeSetting();
   const valueSec = useSetting(name);
-  const duration = valueSec < 60 ? t('common.seconds', { value: valueSec }) : formatClock(valueSec);
+  const isInSeconds = valueSec > 0 && valueSec < 60;
+  const duration = isInSeconds ? String(valueSec) : formatClock(valueSec);
   return (
     <ControlRow label={t(`settings.${name}.label`)} description={t(`settings.${name}.hint`)}>
       <Stepper
         label={t(`settings.${name}.label`)}
         isLabelHidden
         valueText={valueSec === 0 ? t('settings.off') : duration}
+        unit={isInSeconds ? t('common.units.seconds') : undefined}
         canDecrease={valueSec > limits.min}
         canIncrease={valueSec < limits.max}
         onStep={(direction) =>

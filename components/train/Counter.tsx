@@ -70,16 +70,19 @@ export function Counter({ size }: { size: number }): ReactNode {
           </Numeral>
         </Animated.View>
       )}
-      <Text
-        testID="counter-detail"
-        variant={isCompact || previewExercise ? 'caption' : 'body'}
-        color="textMuted"
-        isCentered
-        maxFontSizeMultiplier={maxFontScale}
-        style={styles.detail}
-      >
-        {detail}
-      </Text>
+      {/* A compact ring has no room for this line below the preview. */}
+      {!(isCompact && previewExercise) && (
+        <Text
+          testID="counter-detail"
+          variant={isCompact || previewExercise ? 'caption' : 'body'}
+          color="textMuted"
+          isCentered
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.detail}
+        >
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

@@ -39,4 +39,4 @@ export function ExercisePreview({ exercise, target, ringSize }: ExercisePreviewP
   );
 }
 
-const styles = StyleSheet.create({ preview: { alignItems: 'center', marginTop: spacing.xs } });
+const styles = StyleSheet.create({ preview: { alignItems: 'center', marginVertical: spacing.xs } });

@@ -33,9 +33,7 @@ export function ParameterSteppers({
 
   const valueTexts: Record<ParameterName, string> = {
     reps: isTimed ? formatClock(parameters.reps) : String(parameters.reps),
-    speedSec: isTimed
-      ? '–'
-      : t('train.speedValue', { value: formatDecimal(parameters.speedSec, language) }),
+    speedSec: isTimed ? '–' : formatDecimal(parameters.speedSec, language),
     restSec: formatClock(parameters.restSec),
     sets: String(parameters.sets),
   };
@@ -49,6 +47,7 @@ export function ParameterSteppers({
             key={name}
             label={isTimed && name === 'reps' ? t('train.time') : t(`common.parameters.${name}`)}
             valueText={valueTexts[name]}
+            unit={name === 'speedSec' && !isTimed ? t('common.units.seconds') : undefined}
             canDecrease={!isFixed && parameters[name] > PARAMETER_LIMITS[name].min}
             canIncrease={!isFixed && parameters[name] < PARAMETER_LIMITS[name].max}
             onStep={(direction) =>

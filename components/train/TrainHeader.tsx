@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useElapsedSec } from '../../src/hooks/train/useElapsedSec';
 import { useSendCommand } from '../../src/hooks/train/useSendCommand';
 import {
@@ -10,6 +10,7 @@ import {
   useWorkoutStore,
 } from '../../src/hooks/useAppStores';
 import { useIsLargeText } from '../../src/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../src/hooks/useIsNarrowWindow';
 import { useLanguage } from '../../src/hooks/useLanguage';
 import { formatClock } from '../../src/i18n/formatNumber';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../src/theme';
@@ -25,9 +26,6 @@ const SHORT_TITLE_LENGTH = 11;
 const TITLE_VARIANTS = { short: 'heading', long: 'label' } as const;
 const COMPACT_TITLE_VARIANTS = { short: 'label', long: 'smallLabel' } as const;
 
-/** Below this width, the caption of "New session" gives way to the exercise's name. */
-const NARROW_WINDOW_WIDTH = 375;
-
 const PICTURE_SIZE = 52;
 
 export function TrainHeader({
@@ -37,7 +35,7 @@ export function TrainHeader({
 }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
   const catalog = useCatalog();
   const { workoutStore } = useAppStores();

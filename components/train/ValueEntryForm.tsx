@@ -42,7 +42,7 @@ export function ValueEntryForm({ entry, onSubmit }: ValueEntryFormProps): ReactN
     if (isInRange(value, range) && (kind !== 'integer' || Number.isInteger(value)))
       return onSubmit(value);
     setError(
-      t(`train.entry.errors.${kind}`, { min: formatValue(range.min), max: formatValue(range.max) }),
+      t(`common.rangeErrors.${kind}`, { min: formatValue(range.min), max: formatValue(range.max) }),
     );
   }
 

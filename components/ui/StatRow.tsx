@@ -9,6 +9,7 @@ import { Text } from './Text';
 export interface Stat {
   label: string;
   value: string;
+  unit?: string;
 }
 
 /** A card of figures side by side. */
@@ -16,13 +17,13 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <Card style={styles.row}>
-      {stats.map(({ label, value }, index) => (
+      {stats.map(({ label, value, unit }, index) => (
         <View
           key={label}
           accessible
           style={[styles.stat, isLargeText ? styles.halfWidth : index > 0 && styles.divider]}
         >
-          <Numeral numberOfLines={1} adjustsFontSizeToFit>
+          <Numeral unit={unit} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Numeral>
           <Text variant="caption" color="textMuted" isCentered>

@@ -17,6 +17,7 @@ interface StepperProps {
   /** Set it where the row beside the stepper already names the value. */
   isLabelHidden?: boolean;
   valueText: string;
+  unit?: string;
   canDecrease: boolean;
   canIncrease: boolean;
   onStep: (direction: -1 | 1) => void;
@@ -29,6 +30,7 @@ export function Stepper({
   label,
   isLabelHidden = false,
   valueText,
+  unit,
   canDecrease,
   canIncrease,
   onStep,
@@ -39,7 +41,7 @@ export function Stepper({
   const [isCompact, setIsCompact] = useState(false);
   const value = (
     <>
-      <Numeral size={isCompact ? 20 : 24} numberOfLines={1} adjustsFontSizeToFit>
+      <Numeral size={isCompact ? 20 : 24} unit={unit} numberOfLines={1} adjustsFontSizeToFit>
         {valueText}
       </Numeral>
       {!isLabelHidden && (
@@ -69,7 +71,7 @@ export function Stepper({
       />
       {onPressValue ? (
         <Touchable
-          aria-label={`${label}: ${valueText}`}
+          aria-label={`${label}: ${valueText} ${unit ?? ''}`.trim()}
           onPress={onPressValue}
           style={styles.value}
         >

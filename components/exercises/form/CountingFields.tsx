@@ -21,7 +21,7 @@ export function CountingFields({ control }: { control: ExerciseFormControl }): R
   const isStacked = useIsLargeText();
   const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const isTimed = countMode.value === 'seconds';
-  const secondsUnit = t('exercises.form.secondsUnit');
+  const secondsUnit = t('common.units.seconds');
 
   function renderParameter(name: ParameterName, label: string, suffix?: string): ReactNode {
     return (

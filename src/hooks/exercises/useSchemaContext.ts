@@ -13,6 +13,10 @@ export function useSchemaContext(
     items,
     editedId,
     language,
-    formatError: (code, { min, max } = {}) => t(`exercises.errors.${code}`, { min, max }),
+    formatError: (code, { min, max } = {}) =>
+      t(code === 'wholeNumber' ? 'common.rangeErrors.integer' : `exercises.errors.${code}`, {
+        min,
+        max,
+      }),
   };
 }

@@ -16,7 +16,7 @@ export function useSetForm(set: SetRecord): UseFormReturn<SetFormValues, unknown
     unit,
     formatNumber: (value) => formatDecimal(value, language),
     describeRange: ({ min, max }, isInteger) =>
-      t(isInteger ? 'history.set.integerRange' : 'history.set.numberRange', { min, max }),
+      t(isInteger ? 'common.rangeErrors.integer' : 'common.rangeErrors.decimal', { min, max }),
   };
   return useForm<SetFormValues, unknown, SetRecord>({
     resolver: zodResolver(createSetFormSchema(set, options)),

@@ -23,7 +23,7 @@ export const common = {
   decrease: 'Decrease {{name}}',
   counter: 'Counter',
   parameters: { reps: 'Count', speedSec: 'Speed', restSec: 'Rest', sets: 'Sets' },
-  units: { kg: 'kg', lb: 'lb' },
+  units: { kg: 'kg', lb: 'lb', seconds: 's' },
   seconds: '{{value}} s',
   minutes: '{{value}} min',
   repCount_one: '{{count}} rep',
@@ -31,6 +31,11 @@ export const common = {
   setCount_one: '{{count}} set',
   setCount_other: '{{count}} sets',
   eachSide: '{{value}} each side',
+  rangeErrors: {
+    integer: 'Enter a whole number from {{min}} to {{max}}.',
+    decimal: 'Enter a number from {{min}} to {{max}}.',
+    duration: 'Enter a time from {{min}} to {{max}}.',
+  },
   saveFailed: 'Couldn’t save. Check that the phone has free space and try again.',
   loadFailed: { title: 'Couldn’t load this', message: 'Your data is safe. Try again.' },
   openFailed: {

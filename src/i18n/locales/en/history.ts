@@ -38,7 +38,6 @@ export const history = {
     deleteMessage_other: 'Its {{count}} sets and its notes go with it. This can’t be undone.',
     deleted: 'Workout deleted',
     addExercise: 'Add exercise',
-    searchExercise: 'Search exercises',
     noExerciseFound: 'No exercise has that name. Try fewer letters.',
   },
   summary: {
@@ -58,12 +57,7 @@ export const history = {
     newBest: 'New best',
     reps: 'Reps',
     time: 'Time',
-    firstSide: 'First side',
-    secondSide: 'Second side',
     load: 'Weight',
-    secondsSuffix: 's',
-    integerRange: 'Enter a whole number from {{min}} to {{max}}.',
-    numberRange: 'Enter a number from {{min}} to {{max}}.',
   },
   progress: {
     title: 'Your progress',

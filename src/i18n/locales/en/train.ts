@@ -30,7 +30,6 @@ export const train = {
   firstSide: 'First side',
   secondSide: 'Second side',
   time: 'Time',
-  speedValue: '{{value}} s',
   repOfSet: 'of {{target}} · set {{setNumber}} of {{setCount}}',
   nextSet: 'Next: set {{setNumber}} of {{setCount}}',
   lastSet: 'Last set',
@@ -53,11 +52,6 @@ export const train = {
     minutes: 'Minutes',
     seconds: 'Seconds',
     secondsPerRep: 'seconds per rep',
-    errors: {
-      integer: 'Enter a whole number from {{min}} to {{max}}.',
-      decimal: 'Enter a number from {{min}} to {{max}}.',
-      duration: 'Enter a time from {{min}} to {{max}}.',
-    },
   },
   recovery: {
     title: 'Resume workout?',

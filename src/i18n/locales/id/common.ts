@@ -26,12 +26,17 @@ export const common: Translation<typeof source> = {
   decrease: 'Kurangi {{name}}',
   counter: 'Penghitung',
   parameters: { reps: 'Hitungan', speedSec: 'Tempo', restSec: 'Istirahat', sets: 'Set' },
-  units: { kg: 'kg', lb: 'lb' },
+  units: { kg: 'kg', lb: 'lb', seconds: 'dtk' },
   seconds: '{{value}} dtk',
   minutes: '{{value}} mnt',
   repCount_other: '{{count}} repetisi',
   setCount_other: '{{count}} set',
   eachSide: '{{value}} tiap sisi',
+  rangeErrors: {
+    integer: 'Isi bilangan bulat dari {{min}} sampai {{max}}.',
+    decimal: 'Isi angka dari {{min}} sampai {{max}}.',
+    duration: 'Isi waktu dari {{min}} sampai {{max}}.',
+  },
   saveFailed: 'Gagal menyimpan. Pastikan ponsel masih punya ruang kosong, lalu coba lagi.',
   loadFailed: { title: 'Gagal memuat', message: 'Datamu aman. Coba lagi.' },
   openFailed: {

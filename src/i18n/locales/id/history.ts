@@ -36,7 +36,6 @@ export const history: Translation<typeof source> = {
     deleteMessage_other: '{{count}} set dan catatannya ikut terhapus. Ini tidak bisa diurungkan.',
     deleted: 'Latihan dihapus',
     addExercise: 'Tambah gerakan',
-    searchExercise: 'Cari gerakan',
     noExerciseFound: 'Tidak ada gerakan dengan nama itu. Coba kata yang lebih pendek.',
   },
   summary: {
@@ -56,12 +55,7 @@ export const history: Translation<typeof source> = {
     newBest: 'Rekor baru',
     reps: 'Repetisi',
     time: 'Durasi',
-    firstSide: 'Sisi pertama',
-    secondSide: 'Sisi kedua',
     load: 'Beban',
-    secondsSuffix: 'dtk',
-    integerRange: 'Isi bilangan bulat dari {{min}} sampai {{max}}.',
-    numberRange: 'Isi angka dari {{min}} sampai {{max}}.',
   },
   progress: {
     title: 'Kemajuanmu',

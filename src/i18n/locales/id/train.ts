@@ -32,7 +32,6 @@ export const train: Translation<typeof source> = {
   firstSide: 'Sisi pertama',
   secondSide: 'Sisi kedua',
   time: 'Durasi',
-  speedValue: '{{value}} s',
   repOfSet: 'dari {{target}} · set {{setNumber}}/{{setCount}}',
   nextSet: 'Berikut: set {{setNumber}}/{{setCount}}',
   lastSet: 'Set tadi',
@@ -55,11 +54,6 @@ export const train: Translation<typeof source> = {
     minutes: 'Menit',
     seconds: 'Detik',
     secondsPerRep: 'detik per repetisi',
-    errors: {
-      integer: 'Isi bilangan bulat dari {{min}} sampai {{max}}.',
-      decimal: 'Isi angka dari {{min}} sampai {{max}}.',
-      duration: 'Isi waktu dari {{min}} sampai {{max}}.',
-    },
   },
   recovery: {
     title: 'Lanjutkan latihan?',

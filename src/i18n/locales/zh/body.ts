@@ -124,12 +124,12 @@ export const body: Translation<typeof source> = {
     lastPick: '上次选择',
     captions: {
       m: {
-        shape0: '非常精瘦，腹肌深刻',
+        shape0: '非常精瘦，腹肌沟壑分明',
         shape1: '六块腹肌清晰',
         shape2: '腹肌隐约可见',
         shape3: '腹部平坦，不见腹肌',
         shape4: '腹部松软，腰围变粗',
-        shape5: '肚子超出裤腰',
+        shape5: '小肚子明显',
         shape6: '腹部圆鼓，胸部松弛',
         shape7: '腹部很大，有褶皱',
       },

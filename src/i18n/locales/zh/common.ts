@@ -20,12 +20,17 @@ export const common: Translation<typeof source> = {
   decrease: '减少{{name}}',
   counter: '计数器',
   parameters: { reps: '次数', speedSec: '速度', restSec: '休息', sets: '组数' },
-  units: { kg: '公斤', lb: '磅' },
+  units: { kg: '公斤', lb: '磅', seconds: '秒' },
   seconds: '{{value}} 秒',
   minutes: '{{value}} 分钟',
   repCount_other: '{{count}} 次',
   setCount_other: '{{count}} 组',
   eachSide: '每侧 {{value}}',
+  rangeErrors: {
+    integer: '请输入 {{min}}–{{max}} 的整数。',
+    decimal: '请输入 {{min}}–{{max}} 的数字。',
+    duration: '请输入 {{min}}–{{max}} 的时间。',
+  },
   saveFailed: '保存失败。请确认手机还有可用空间，然后重试。',
   loadFailed: { title: '加载失败', message: '你的数据没有丢失，请重试。' },
   openFailed: {

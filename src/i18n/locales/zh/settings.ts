@@ -10,7 +10,7 @@ export const settings: Translation<typeof source> = {
     about: '关于',
   },
   language: '语言',
-  languageHint: '用于界面、语音播报和语音指令。',
+  languageHint: '用于界面、语音播报和语音口令。',
   unit: '重量单位',
   countdownSec: {
     label: '倒计时',

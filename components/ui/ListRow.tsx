@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { colors, getTint, spacing } from '../../src/theme';
-import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface RowTextProps {
   label: string;
