@@ -18,12 +18,12 @@ async function reinstallApp(app: AppPage): Promise<void> {
   await app.launch();
 }
 
-test('acceptance check 10: export, reinstall and import restore workouts and weights', async ({
+test('acceptance 10: export, reinstall and import restore workouts and weights', async ({
   app,
 }) => {
   const history = new HistoryPage(app);
   const settings = new SettingsPage(app);
-  await history.countOneSet();
+  await app.countOneSet();
   await history.finishWorkout();
   await history.getNotes().fill('很好 💪');
   await app.getButton('Save').click();
@@ -38,7 +38,7 @@ test('acceptance check 10: export, reinstall and import restore workouts and wei
   await app.openTab('Settings');
   await settings.chooseFile(text.slice(0, -30));
   await expect(app.getSheet()).toContainText('The file is cut off or damaged.');
-  await history.closeSheetWith('Done');
+  await app.closeSheetWith('Done');
   await app.openTab('Body');
   await expect(app.getText(/80\.5/)).toHaveCount(0);
   await app.openTab('History');
@@ -47,7 +47,7 @@ test('acceptance check 10: export, reinstall and import restore workouts and wei
   await app.openTab('Settings');
   await settings.chooseFile(text);
   await expect(app.page.getByTestId('import-count')).toHaveText(['Workouts1 new', 'Weights1 new']);
-  await history.closeSheetWith('Import');
+  await app.closeSheetWith('Import');
   await app.openTab('Body');
   await expect(app.getText(/^80\.5/).first()).toBeVisible();
   await history.openWorkout(0);
@@ -57,13 +57,12 @@ test('acceptance check 10: export, reinstall and import restore workouts and wei
 
 test('a custom exercise and its picture return once after two imports', async ({ app }) => {
   const gallery = new GalleryPage(app);
-  const history = new HistoryPage(app);
   const settings = new SettingsPage(app);
   await gallery.openNewExerciseForm('Core');
-  await gallery.getField('Name').fill('Wall sit');
+  await app.getField('Name').fill('Wall sit');
   await gallery.choosePicture(await createPhoto());
   await expect.poll(() => gallery.listPictureFiles()).toHaveLength(1);
-  await gallery.pressButton('save');
+  await app.pressButton('save');
   await expect(gallery.getHandle('Wall sit')).toBeVisible();
   await app.launch();
   await app.openTab('Settings');
@@ -73,10 +72,10 @@ test('a custom exercise and its picture return once after two imports', async ({
   expect(await gallery.listPictureFiles()).toEqual([]);
   await app.openTab('Settings');
   await settings.chooseFile(text);
-  await history.closeSheetWith('Import');
+  await app.closeSheetWith('Import');
   await settings.chooseFile(text);
   await expect(app.getSheet()).toContainText('Nothing new to import');
-  await history.closeSheetWith('Done');
+  await app.closeSheetWith('Done');
 
   await gallery.openCategory('Core');
   await expect(app.getText('Wall sit')).toHaveCount(1);
@@ -87,7 +86,6 @@ test('a custom exercise and its picture return once after two imports', async ({
 test('a refused or failed import changes nothing, and a re-saved file then applies at once', async ({
   app,
 }) => {
-  const history = new HistoryPage(app);
   const settings = new SettingsPage(app);
   const retryButton = app.getButton('Choose a file');
   await app.openTab('Settings');
@@ -97,21 +95,21 @@ test('a refused or failed import changes nothing, and a re-saved file then appli
   );
 
   await settings.chooseFile(VALID_FILE, retryButton);
-  await history.setDatabaseFaults({ failsWrites: true });
-  await history.pressInSheet('Import');
+  await app.setDatabaseFaults({ failsWrites: true });
+  await app.pressInSheet('Import');
   await expect(app.getSheet()).toContainText('Check that the phone has free space');
-  await history.setDatabaseFaults({ failsWrites: false });
+  await app.setDatabaseFaults({ failsWrites: false });
 
   await settings.chooseFile(`\uFEFF${VALID_FILE.replaceAll('\n', '\r\n')}`, retryButton);
   await expect(app.page.getByTestId('import-count').first()).toHaveText('Workouts2 new');
-  await history.pressInSheet('Import');
+  await app.pressInSheet('Import');
   await expect(app.page.getByTestId('toast')).toContainText('Cadangan diimpor');
-  await expect(settings.getOption('lb')).toBeChecked();
+  await expect(app.getOption('lb')).toBeChecked();
 });
 
 test('export and import wait for the rest to pause', async ({ app }) => {
   const settings = new SettingsPage(app);
-  await new HistoryPage(app).countOneSet();
+  await app.countOneSet();
   await app.openTab('Settings');
   await expect(settings.getRow('Export backup')).toBeDisabled();
   await expect(settings.getRow('Import backup')).toBeDisabled();

@@ -29,15 +29,15 @@ test('acceptance 9: 1M plots the last 30 days, in pounds too', async ({ app, pag
   await app.openTab('Body');
   const readout = page.getByTestId('chart-readout');
 
-  await body.getOption('All').click();
+  await app.getOption('All').click();
   await expect(body.getPlot()).toHaveAccessibleName('Weight chart, 730 points');
-  await body.getOption('1M').click();
+  await app.getOption('1M').click();
   await expect(body.getPlot()).toHaveAccessibleName('Weight chart, 30 points');
   await body.getPlot().click({ position: { x: 2, y: 80 } });
   await expect(readout).toHaveText(/82\.9 kg.*12 Dec 2026/);
 
   await app.openTab('Settings');
-  await body.getOption('lb').click();
+  await app.getOption('lb').click();
   await app.openTab('Body');
   await expect(readout).toHaveText(/176\.4 lb.*10 Jan 2027/);
 
@@ -54,53 +54,53 @@ test('bad input gets a message at its field and saves nothing', async ({ app, pa
   await app.getButton('Add your weight').click();
   const message = app.getSheet().getByRole('alert');
 
-  await body.getField('Weight').fill('935');
-  await body.pressSave();
+  await app.getField('Weight').fill('935');
+  await app.pressButton('save');
   await expect(message).toHaveText('Enter a value from 20.0 kg to 400.0 kg.');
-  await body.getField('Weight').fill('abc');
+  await app.getField('Weight').fill('abc');
   await expect(message).toHaveText('Enter a number, such as 72.5.');
-  await body.getField('Weight').fill('93,5');
+  await app.getField('Weight').fill('93,5');
   await body.chooseDate('2027-01-11');
-  await body.pressSave();
+  await app.pressButton('save');
   await expect(message).toHaveText('The date can’t be in the future.');
 
   await body.chooseDate(TODAY);
-  await body.saveSheet();
+  await app.saveSheet();
   await expect(page.getByTestId('latest-weight')).toHaveText('93.5');
   await expect(app.getText('93.5 kg · 1 entry')).toBeVisible();
 });
 
 test('typed input survives a failed save and an accidental close', async ({ app, page }) => {
-  const body = await openBodyTab(app);
+  await app.openTab('Body');
   await app.getButton('Add your weight').click();
-  await body.getField('Weight').fill('81');
+  await app.getField('Weight').fill('81');
 
-  await page.evaluate(() => (devControls.fakes.databaseFaults.failsWrites = true));
-  await body.pressSave();
+  await app.setDatabaseFaults({ failsWrites: true });
+  await app.pressButton('save');
   await expect(page.getByTestId('toast')).toContainText('Couldn’t save');
   await app.getButton('Close').click();
   await app.getButton('Keep editing').click();
 
-  await page.evaluate(() => (devControls.fakes.databaseFaults.failsWrites = false));
-  await body.saveSheet();
+  await app.setDatabaseFaults({ failsWrites: false });
+  await app.saveSheet();
   await expect(page.getByTestId('latest-weight')).toHaveText('81.0');
 });
 
 test('pounds, feet and inches read back unchanged', async ({ app, page }) => {
-  const body = await openBodyTab(app);
+  await app.openTab('Body');
   await app.getButton('Add your weight').click();
-  await body.getOption('lb').click();
-  await body.getField('Weight').fill('233');
-  await body.saveSheet();
+  await app.getOption('lb').click();
+  await app.getField('Weight').fill('233');
+  await app.saveSheet();
   await app.getButton('Add your height').click();
-  await body.getField('Feet').fill('5');
-  await body.getField('Inches').fill('11');
-  await body.saveSheet();
+  await app.getField('Feet').fill('5');
+  await app.getField('Inches').fill('11');
+  await app.saveSheet();
 
   await app.openTab('Settings');
-  await body.getOption('kg').click();
+  await app.getOption('kg').click();
   await expect(page.getByTestId('latest-weight')).toHaveText('105.7');
-  await body.getOption('lb').click();
+  await app.getOption('lb').click();
   await app.openTab('Body');
   await expect(page.getByTestId('latest-weight')).toHaveText('233.0');
   await expect(app.getText('5 ft 11 in · 1 entry')).toBeVisible();
@@ -113,15 +113,15 @@ test('a weight can be edited, deleted and restored', async ({ app, page }) => {
   await body.openEntries('weight');
 
   await app.getButton('Edit 80.0 kg, Sun, 10 Jan 2027').click();
-  await body.getField('Weight').fill('79.5');
+  await app.getField('Weight').fill('79.5');
   await body.chooseDate('2027-01-09');
-  await body.saveSheet();
+  await app.saveSheet();
   await app.getButton('Delete 79.5 kg, Sat, 9 Jan 2027').click();
   await expect(app.getButton(/^Edit /)).toHaveCount(1);
   await app.getButton('Undo').click();
   await expect(app.getButton(/^Edit /)).toHaveCount(2);
 
-  await body.goBack();
+  await app.pressButton('back');
   await expect(page.getByTestId('latest-weight')).toHaveText('79.5');
   await expect(app.getText('−2.5 kg since 1 Jan')).toBeVisible();
 });
@@ -131,17 +131,17 @@ test('editing a shape and deleting a height update the result', async ({ app, pa
   await body.enterMeasurements('80', '180', 18);
   await body.openEntries('shape');
   await app.getButton(/^Edit 18% body fat/).click();
-  await body.getOption('Female').click();
+  await app.getOption('Female').click();
   await body.selectShape(40);
-  await body.pressSave();
+  await app.pressButton('save');
   await expect(app.getButton(/^Edit /)).toHaveAccessibleName(/40% body fat/);
-  await body.goBack();
+  await app.pressButton('back');
   await expect(page.getByTestId('body-verdict')).toHaveText('Excess fat');
 
   await body.openEntries('height');
   await app.getButton(/^Delete 180 cm/).click();
   await expect(app.getText('No entries yet')).toBeVisible();
-  await body.goBack();
+  await app.pressButton('back');
   await expect(app.getButton('Add your height')).toBeVisible();
 });
 
@@ -150,14 +150,14 @@ test('the verdict waits for a birth date, and later for a new shape', async ({ a
   await body.enterMeasurements('80', '180', 22);
   await app.getButton('Add your birth date').click();
   await body.chooseDate('1995-06-01', 'Birth date');
-  await body.saveSheet();
+  await app.saveSheet();
   await expect(page.getByTestId('body-verdict')).toHaveText('Body fat a bit high');
 
   await body.addWeight('90');
   await expect(page.getByTestId('body-verdict')).toBeHidden();
   await app.getButton('Update your body shape').click();
   await body.selectShape(27);
-  await body.pressSave();
+  await app.pressButton('save');
   await expect(page.getByTestId('body-verdict')).toHaveText('Excess fat');
 });
 
@@ -169,7 +169,7 @@ for (const timezoneId of ['Africa/Johannesburg', 'Pacific/Pitcairn']) {
       const body = new BodyPage(app);
       await body.insertDailyWeights('2026-10-05', [80]);
       await app.openTab('Body');
-      await body.getOption('1Y').click();
+      await app.getOption('1Y').click();
       await expect(page.getByTestId('chart-readout')).toContainText('5 Oct 2026');
     });
   });

@@ -17,14 +17,8 @@ async function expectFirstRows(app: AppPage, action: 'Start' | 'Reorder', expect
     .toEqual(expectedNames);
 }
 
-function getStripChip({ page }: AppPage, name: string) {
-  return page.getByRole('radio', { name, exact: true });
-}
-
 test.describe('browsing', () => {
-  test('acceptance check 5: Start on squats loads its defaults and the legs strip', async ({
-    app,
-  }) => {
+  test('acceptance 5: Start on squats loads its defaults and the legs strip', async ({ app }) => {
     await new GalleryPage(app).openCategory('Legs');
     await app.getButton('Start Squats').click();
 
@@ -36,9 +30,9 @@ test.describe('browsing', () => {
       app.page.getByRole('radiogroup', { name: 'Exercises' }).getByRole('radio'),
     ).toHaveCount(13);
 
-    await getStripChip(app, 'Barbell back squat').click({ delay: 1000 });
+    await app.getOption('Barbell back squat').click({ delay: 1000 });
     await expect(app.getSheet()).toContainText('Rest the bar on your upper back');
-    await expect(getStripChip(app, 'Squats')).toBeChecked();
+    await expect(app.getOption('Squats')).toBeChecked();
   });
 
   test('Start on a category loads its first exercise, as a poster under Reduce Motion', async ({
@@ -48,7 +42,7 @@ test.describe('browsing', () => {
     await app.launch();
     await app.openTab('Exercises');
     await app.getButton('Start Back').click();
-    await expect(getStripChip(app, 'Pull-ups')).toBeChecked();
+    await expect(app.getOption('Pull-ups')).toBeChecked();
     const demonstration = app.page.getByLabel('Demonstration of Pull-ups').locator('img');
     await expect(demonstration).toHaveAttribute('src', /posters/);
   });
@@ -63,7 +57,7 @@ test.describe('browsing', () => {
     await expect(app.page.getByRole('listitem')).toHaveCount(4);
     await expect(app.getText('Triceps · Shoulders')).toBeVisible();
     await app.getButton('Start').click();
-    await expect(getStripChip(app, 'Bench press')).toBeChecked();
+    await expect(app.getOption('Bench press')).toBeChecked();
   });
 
   test('search takes any of the three languages and an equipment filter', async ({ app }) => {
@@ -85,26 +79,26 @@ test.describe('browsing', () => {
 test.describe('in Chinese', () => {
   test.use({ language: 'zh' });
 
-  test('acceptance check 11: exercise names and steps appear in Chinese', async ({ app }) => {
+  test('acceptance 11: exercise names and steps appear in Chinese', async ({ app }) => {
     const gallery = new GalleryPage(app);
     await gallery.openCategory('腿部');
     await gallery.openRow('深蹲');
     await expect(app.getText('双脚与肩同宽站立，脚尖略向外。')).toBeVisible();
     await app.getButton('开始').click();
-    await expect(getStripChip(app, '深蹲')).toBeChecked();
-    await expect(getStripChip(app, '高脚杯深蹲')).toBeAttached();
+    await expect(app.getOption('深蹲')).toBeChecked();
+    await expect(app.getOption('高脚杯深蹲')).toBeAttached();
   });
 });
 
 test.describe('editing', () => {
-  test('acceptance check 7: a custom exercise is added, moved to the top, performed and deleted', async ({
+  test('acceptance 7: a custom exercise is added, moved to the top, performed and deleted', async ({
     app,
   }) => {
     const gallery = new GalleryPage(app);
     await gallery.openNewExerciseForm('Core');
-    await gallery.getField('Name').fill('Wall sit');
-    await gallery.getField('Reps').fill('3');
-    await gallery.pressButton('save');
+    await app.getField('Name').fill('Wall sit');
+    await app.getField('Reps').fill('3');
+    await app.pressButton('save');
 
     // The list scrolls by itself while the row is held at its top edge.
     await gallery.dragRow('Wall sit', () => 60);
@@ -124,13 +118,13 @@ test.describe('editing', () => {
 
     await app.launch();
     await gallery.openCategory('Core');
-    await gallery.pressButton('edit');
+    await app.pressButton('edit');
     await gallery.deleteRow('Wall sit');
 
     await app.launch();
     await gallery.openCategory('Core');
     await expectFirstRows(app, 'Start', ['Plank', 'Side plank']);
-    await gallery.pressButton('back');
+    await app.pressButton('back');
     await app.openTab('History');
     await gallery.openRow('Wall sit');
     await expect(app.getText('3 reps')).toBeVisible();
@@ -140,7 +134,7 @@ test.describe('editing', () => {
   test('categories are dragged twice in a row, renamed and added', async ({ app }) => {
     const gallery = new GalleryPage(app);
     await app.openTab('Exercises');
-    await gallery.pressButton('edit');
+    await app.pressButton('edit');
     await gallery.dragRow('Chest', (startY) => startY + 140);
     await app.page.mouse.up();
     await expectFirstRows(app, 'Reorder', ['Back', 'Shoulders', 'Chest']);
@@ -149,12 +143,12 @@ test.describe('editing', () => {
     await expectFirstRows(app, 'Reorder', ['Shoulders', 'Back', 'Chest']);
 
     await app.getButton('Edit Back').click();
-    await gallery.getField('Name').fill('Pull day');
-    await gallery.pressButton('save');
+    await app.getField('Name').fill('Pull day');
+    await app.pressButton('save');
     await app.getButton('Add category').click();
-    await expect(gallery.getField('Name')).toHaveValue('');
-    await gallery.getField('Name').fill('Rehab');
-    await gallery.pressButton('save');
+    await expect(app.getField('Name')).toHaveValue('');
+    await app.getField('Name').fill('Rehab');
+    await app.pressButton('save');
     await expect(gallery.getHandle('Rehab')).toBeAttached();
 
     await app.launch();
@@ -167,7 +161,7 @@ test.describe('editing', () => {
   test('a row is dragged twice in a scrolled list, after a tap on its handle', async ({ app }) => {
     const gallery = new GalleryPage(app);
     await gallery.openCategory('Core');
-    await gallery.pressButton('edit');
+    await app.pressButton('edit');
     await gallery.getHandle('Hollow hold').click();
     for (const expectedIndex of [9, 7]) {
       await gallery.dragRow('Hollow hold', (startY) => startY - 140);
@@ -181,11 +175,11 @@ test.describe('editing', () => {
   test('deleting a category says how many exercises go with it', async ({ app }) => {
     const gallery = new GalleryPage(app);
     await app.openTab('Exercises');
-    await gallery.pressButton('edit');
+    await app.pressButton('edit');
     await gallery.requestDeletion('Legs');
     await expect(app.getSheet()).toContainText('Its 13 exercises will be deleted too.');
     await app.getSheet().getByRole('button', { name: 'Delete' }).click();
-    await gallery.pressButton('done');
+    await app.pressButton('done');
     await expect(gallery.getSearchBox()).toHaveAttribute('placeholder', 'Search 108 exercises');
   });
 
@@ -195,16 +189,16 @@ test.describe('editing', () => {
     const gallery = new GalleryPage(app);
     await gallery.openCategory('Legs');
     await gallery.openRow('Squats');
-    await gallery.pressButton('edit');
-    await gallery.getField('Name').fill('Knee benders');
-    await gallery.getField('Speed').fill('3,5');
-    await gallery.pressButton('save');
+    await app.pressButton('edit');
+    await app.getField('Name').fill('Knee benders');
+    await app.getField('Speed').fill('3,5');
+    await app.pressButton('save');
     await expect(app.page.getByRole('heading', { name: 'Knee benders' })).toBeVisible();
 
     await app.launch();
     await app.turnMicrophoneOn();
     await app.sayCommand('knee benders');
-    await expect(getStripChip(app, 'Knee benders')).toBeChecked();
+    await expect(app.getOption('Knee benders')).toBeChecked();
     await expect(app.getButton('Speed: 3.5 s')).toBeVisible();
   });
 
@@ -221,9 +215,9 @@ test.describe('editing', () => {
     const partialRepCount = await app.page.getByTestId('counter-value').textContent();
 
     await gallery.openCategory('Legs');
-    await gallery.pressButton('edit');
+    await app.pressButton('edit');
     await gallery.deleteRow('Squats');
-    await gallery.pressButton('back');
+    await app.pressButton('back');
     await app.openTab('Train');
     await app.getButton('Finish').click();
 

@@ -14,7 +14,7 @@ test('a verdict leads to the suggested menu and to a plan day running on Train',
   await expect(app.getText('Excess fat')).toBeVisible();
 
   await guides.openGuide('FoodGuide');
-  await expect(guides.getOption('Lose fat')).toBeChecked();
+  await expect(app.getOption('Lose fat')).toBeChecked();
   await expect(
     app.getText('Suggested: Lose fat. Your body fat is well above the healthy range.'),
   ).toBeVisible();
@@ -26,11 +26,11 @@ test('a verdict leads to the suggested menu and to a plan day running on Train',
     'Baked salmon',
     'Hummus and vegetables',
   ]);
-  await guides.goBack();
+  await app.pressButton('back');
 
   await guides.openGuide('TrainingWeek');
-  await expect(guides.getOption('Lose fat')).toBeChecked();
-  await guides.getOption('Home').click();
+  await expect(app.getOption('Lose fat')).toBeChecked();
+  await app.getOption('Home').click();
   await app.getButton('Start Monday: Full body').click();
   await expect(guides.getStripChips()).toHaveText([
     'Jumping jacks',
@@ -40,7 +40,7 @@ test('a verdict leads to the suggested menu and to a plan day running on Train',
     'Glute bridges',
     'Plank',
   ]);
-  await expect(guides.getOption('Jumping jacks')).toBeChecked();
+  await expect(app.getOption('Jumping jacks')).toBeChecked();
   await app.getButton('Start').click();
   await app.advanceToPhase('rest');
   await app.openTab('History');
@@ -55,25 +55,25 @@ test('losing fat is not suggested at a low weight, and the suggestion outranks t
   const guides = new GuidesPage(app);
   await guides.openGuide('FoodGuide');
   await expect(app.getText(app.t('guides.noSuggestion'))).toBeVisible();
-  await guides.getOption('Lose fat').click();
-  await guides.goBack();
+  await app.getOption('Lose fat').click();
+  await app.pressButton('back');
 
   await new BodyPage(app).enterMeasurements('55', '180', 32);
   await guides.openGuide('FoodGuide');
-  await expect(guides.getOption('Build muscle')).toBeChecked();
+  await expect(app.getOption('Build muscle')).toBeChecked();
   await expect(app.getText(/but your weight is already low/)).toBeVisible();
 });
 
 test('a dish opens larger, with the portion for the selected goal', async ({ app }) => {
   const guides = new GuidesPage(app);
   await guides.openGuide('FoodGuide');
-  await guides.getOption('Gain weight').click();
+  await app.getOption('Gain weight').click();
   await guides.getDay(1).getByRole('button', { name: 'Baked salmon' }).click();
   await expect(app.getSheet()).toContainText('2 palms of salmon');
   await expect(app.getSheet().locator('img')).toHaveJSProperty('naturalWidth', 512);
   await app.getButton('Close').click();
 
-  await guides.getOption('Lose fat').click();
+  await app.getOption('Lose fat').click();
   await guides.getDay(1).getByRole('button', { name: 'Baked salmon' }).click();
   await expect(app.getSheet()).toContainText('1 palm of salmon');
 });
@@ -81,19 +81,19 @@ test('a dish opens larger, with the portion for the selected goal', async ({ app
 test('the goal, cuisine and place are remembered after a relaunch', async ({ app }) => {
   const guides = new GuidesPage(app);
   await guides.openGuide('FoodGuide');
-  await guides.getOption('Gain weight').click();
-  await guides.getOption('Chinese').click();
-  await guides.goBack();
+  await app.getOption('Gain weight').click();
+  await app.getOption('Chinese').click();
+  await app.pressButton('back');
   await guides.openGuide('TrainingWeek');
-  await guides.getOption('Home').click();
+  await app.getOption('Home').click();
 
   await app.launch();
   await guides.openGuide('TrainingWeek');
-  await expect(guides.getOption('Gain weight')).toBeChecked();
-  await expect(guides.getOption('Home')).toBeChecked();
-  await guides.goBack();
+  await expect(app.getOption('Gain weight')).toBeChecked();
+  await expect(app.getOption('Home')).toBeChecked();
+  await app.pressButton('back');
   await guides.openGuide('FoodGuide');
-  await expect(guides.getOption('Chinese')).toBeChecked();
+  await expect(app.getOption('Chinese')).toBeChecked();
 });
 
 test('the overview scrolls to a day, and tapping an exercise loads it on Train', async ({
@@ -105,7 +105,7 @@ test('the overview scrolls to a day, and tapping an exercise loads it on Train',
   await expect(app.getButton('Start Friday: Pull')).toBeInViewport();
 
   await guides.getDay(5).getByRole('button', { name: 'Seated cable row' }).click();
-  await expect(guides.getOption('Seated cable row')).toBeChecked();
+  await expect(app.getOption('Seated cable row')).toBeChecked();
   await expect(guides.getStripChips()).toHaveCount(5);
   await expect(app.page.getByTestId('counter-phase')).toHaveText('Ready');
 });
@@ -115,18 +115,18 @@ test('a deleted exercise leaves the day, its minutes and the strip', async ({ ap
   const gallery = new GalleryPage(app);
   await guides.openGuide('TrainingWeek');
   await expect(guides.getDay(1)).toContainText('Upper body · 42 min');
-  await guides.goBack();
+  await app.pressButton('back');
 
   await gallery.openCategory('Chest');
-  await gallery.pressButton('edit');
+  await app.pressButton('edit');
   await gallery.deleteRow('Bench press');
-  await guides.goBack();
+  await app.pressButton('back');
 
   await guides.openGuide('TrainingWeek');
   await expect(guides.getDay(1)).toContainText('Upper body · 32 min');
   await app.getButton('Start Monday: Upper body').click();
   await expect(guides.getStripChips()).toHaveCount(5);
-  await expect(guides.getOption('Barbell row')).toBeChecked();
+  await expect(app.getOption('Barbell row')).toBeChecked();
 });
 
 test.describe('in Indonesian', () => {
@@ -135,7 +135,7 @@ test.describe('in Indonesian', () => {
   test('the cuisine follows the app language', async ({ app }) => {
     const guides = new GuidesPage(app);
     await guides.openGuide('FoodGuide');
-    await expect(guides.getOption('Indonesia')).toBeChecked();
+    await expect(app.getOption('Indonesia')).toBeChecked();
     await expect(guides.getDay(1)).toContainText('2 telapak tangan ayam, 2 centong nasi');
   });
 });

@@ -1,9 +1,8 @@
 import { expect, test } from './support/fixtures';
 import { GalleryPage } from './support/GalleryPage';
 import { HistoryPage } from './support/HistoryPage';
-import { SettingsPage } from './support/SettingsPage';
 
-test('acceptance check 12: sets on three consecutive days show a streak of 3', async ({ app }) => {
+test('acceptance 12: sets on three consecutive days show a streak of 3', async ({ app }) => {
   const history = new HistoryPage(app);
   await app.openTab('History');
   await expect(app.getText('No workouts yet — start one on Train.')).toBeVisible();
@@ -11,7 +10,7 @@ test('acceptance check 12: sets on three consecutive days show a streak of 3', a
   for (const date of ['2027-01-10', '2027-01-11', '2027-01-12']) {
     await app.page.clock.setSystemTime(`${date}T20:00:00+07:00`);
     await app.openTab('Train');
-    await history.countOneSet();
+    await app.countOneSet();
     await history.finishWorkout();
     await app.getButton('Save').click();
   }
@@ -23,20 +22,20 @@ test('acceptance check 12: sets on three consecutive days show a streak of 3', a
 
 test('the summary keeps its name and notes through Continue workout and Back', async ({ app }) => {
   const history = new HistoryPage(app);
-  await history.countOneSet();
+  await app.countOneSet();
   await history.finishWorkout();
   await history.openRenameSheet();
-  await history.getField('Name').fill('Quick one');
-  await history.closeSheetWith('Save');
+  await app.getField('Name').fill('Quick one');
+  await app.saveSheet();
   await history.getNotes().fill('Misheard');
   await app.getButton('Continue workout').click();
 
-  await history.countOneSet();
+  await app.countOneSet();
   await history.finishWorkout();
   await expect(history.getSetRows()).toHaveCount(2);
   await expect(history.getNotes()).toHaveValue('Misheard');
   await history.getNotes().fill('Two sets after all');
-  await history.goBack();
+  await app.pressButton('back');
   await expect(history.getNotes()).toHaveCount(0);
 
   await app.launch();
@@ -47,7 +46,7 @@ test('the summary keeps its name and notes through Continue workout and Back', a
 
 test('an open workout is listed as in progress and is read-only', async ({ app }) => {
   const history = new HistoryPage(app);
-  await history.countOneSet();
+  await app.countOneSet();
   await app.openTab('History');
   await expect(history.getWorkoutRows()).toContainText(['In progress']);
   await history.openWorkout(0);
@@ -61,35 +60,35 @@ test('sets are edited, added and deleted, and the list follows', async ({ app })
   const history = new HistoryPage(app);
   await app.loadSampleData(3, 2);
   await app.openTab('Settings');
-  await new SettingsPage(app).getOption('lb').click();
+  await app.getOption('lb').click();
   await history.openWorkout(0);
 
   await history.getSetRows().first().click();
-  await history.getField('Reps').fill('1000');
-  await history.pressInSheet('Save');
+  await app.getField('Reps').fill('1000');
+  await app.pressInSheet('Save');
   await expect(app.getText('Enter a whole number from 1 to 999.')).toBeVisible();
-  await history.getField('Reps').fill('6');
-  await history.getField('Weight').fill('137,5');
-  await history.closeSheetWith('Save');
+  await app.getField('Reps').fill('6');
+  await app.getField('Weight').fill('137,5');
+  await app.saveSheet();
 
   await app.getButton('Add set: Bench press').click();
-  await history.closeSheetWith('Add set');
+  await app.closeSheetWith('Add set');
   await app.getButton('Add exercise').click();
-  await history.getField('Search exercises').fill('deadl');
-  await history.pressInSheet('Deadlift');
-  await history.getField('Reps').fill('5');
-  await history.closeSheetWith('Add set');
+  await app.getField('Search exercises').fill('deadl');
+  await app.pressInSheet('Deadlift');
+  await app.getField('Reps').fill('5');
+  await app.closeSheetWith('Add set');
   const expectedSets = ['6 reps × 137.5 lb', '6 reps × 137.5 lb', '18 reps', '5 reps'];
   await expect(history.getSetRows()).toContainText(expectedSets);
 
   await history.getSetRows().nth(2).click();
-  await history.closeSheetWith('Delete set');
+  await app.closeSheetWith('Delete set');
   await app.getButton('Undo').click();
   await expect(history.getSetRows()).toContainText(expectedSets);
   await history.getSetRows().nth(2).click();
-  await history.closeSheetWith('Delete set');
+  await app.closeSheetWith('Delete set');
 
-  await history.goBack();
+  await app.pressButton('back');
   await expect(history.getWorkoutRows().first()).toContainText(
     'Bench press, Deadlift3 sets · 17 reps',
   );
@@ -100,15 +99,15 @@ test('deleting a workout, or its only set, asks first and updates the streak', a
   await app.loadSampleData(3, 1);
   await history.openWorkout(2);
   await app.getButton('Delete workout').click();
-  await history.closeSheetWith('Cancel');
+  await app.closeSheetWith('Cancel');
   await app.getButton('Delete workout').click();
-  await history.closeSheetWith('Delete workout');
+  await app.closeSheetWith('Delete workout');
   await expect(history.getWorkoutRows()).toHaveCount(2);
 
   await history.openWorkout(1);
   await history.getSetRows().click();
-  await history.pressInSheet('Delete set');
-  await history.closeSheetWith('Delete workout');
+  await app.pressInSheet('Delete set');
+  await app.closeSheetWith('Delete workout');
   await expect(history.getWorkoutRows()).toHaveCount(1);
   await expect(app.page.getByTestId('streak')).toContainText('1day streak');
 });
@@ -117,14 +116,14 @@ test('notes that cannot be saved are not lost without a question', async ({ app 
   const history = new HistoryPage(app);
   await app.loadSampleData(1);
   await history.openWorkout(0);
-  await history.setDatabaseFaults({ failsWrites: true });
+  await app.setDatabaseFaults({ failsWrites: true });
   await history.getNotes().fill('Sore shoulder');
-  await history.goBack();
+  await app.pressButton('back');
   await expect(app.page.getByTestId('toast')).toContainText('Couldn’t save');
-  await history.closeSheetWith('Keep editing');
+  await app.closeSheetWith('Keep editing');
 
-  await history.setDatabaseFaults({ failsWrites: false });
-  await history.goBack();
+  await app.setDatabaseFaults({ failsWrites: false });
+  await app.pressButton('back');
   await history.openWorkout(0);
   await expect(history.getNotes()).toHaveValue('Sore shoulder');
 });
@@ -154,7 +153,7 @@ test('exercise detail shows progress, and the summary marks a set that beats it'
 
   await app.getButton('Start').click();
   await app.getButton('Increase Count').click();
-  await history.countOneSet();
+  await app.countOneSet();
   await history.finishWorkout();
   await expect(history.getSetRows()).toContainText([/9 reps × 70 kg.*New best/]);
 });

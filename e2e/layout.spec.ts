@@ -39,7 +39,7 @@ test.describe('with Reduce Motion', () => {
   test('a sheet opens and closes', async ({ app }) => {
     await app.getButton('Count: 10').click();
     await app.getSheet().getByRole('radio', { name: '12' }).click();
-    await expect(app.page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+    await app.waitForSheetsToClose();
     await expect(app.getButton('Count: 12')).toBeVisible();
   });
 });

@@ -1,24 +1,22 @@
 import { BodyPage } from './support/BodyPage';
 import { expect, test } from './support/fixtures';
 import { GalleryPage } from './support/GalleryPage';
-import { HistoryPage } from './support/HistoryPage';
 import { SettingsPage } from './support/SettingsPage';
 
 test('every setting survives a relaunch', async ({ app }) => {
-  const settings = new SettingsPage(app);
   await app.openTab('Settings');
-  await settings.getOption('lb').click();
+  await app.getOption('lb').click();
   await app.getButton('Increase Countdown').click();
   await app.getButton('Increase Reminders').click();
   await app.page.getByRole('switch', { name: 'Use phone microphone' }).click();
-  await settings.getOption('Female').click();
+  await app.getOption('Female').click();
   await new BodyPage(app).chooseDate('1992-06-15', 'Birth date');
-  await settings.getOption('中文').click();
+  await app.getOption('中文').click();
   await expect(app.page.getByRole('heading', { name: '设置' })).toBeVisible();
 
   await app.launch();
   await app.page.getByRole('tab', { name: '设置' }).click();
-  for (const option of ['中文', '磅', '女']) await expect(settings.getOption(option)).toBeChecked();
+  for (const option of ['中文', '磅', '女']) await expect(app.getOption(option)).toBeChecked();
   for (const text of ['4 秒', '45 秒', '1992年6月15日'])
     await expect(app.getText(text)).toBeVisible();
   await expect(app.page.getByRole('switch')).toBeChecked();
@@ -35,19 +33,18 @@ test('a new countdown length applies to the next set', async ({ app }) => {
 });
 
 test('a setting that cannot be saved says so and keeps its value', async ({ app }) => {
-  const settings = new SettingsPage(app);
   await app.openTab('Settings');
-  await new HistoryPage(app).setDatabaseFaults({ failsWrites: true });
-  await settings.getOption('lb').click();
+  await app.setDatabaseFaults({ failsWrites: true });
+  await app.getOption('lb').click();
   await expect(app.page.getByTestId('toast')).toContainText('Couldn’t save');
-  await expect(settings.getOption('kg')).toBeChecked();
+  await expect(app.getOption('kg')).toBeChecked();
 });
 
 test('a deleted built-in exercise is restored', async ({ app }) => {
   const gallery = new GalleryPage(app);
   const restoreRow = new SettingsPage(app).getRow('Restore built-in exercises');
   await gallery.openCategory('Legs');
-  await gallery.pressButton('edit');
+  await app.pressButton('edit');
   await gallery.deleteRow('Squats');
 
   await app.launch();

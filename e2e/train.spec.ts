@@ -14,8 +14,7 @@ async function pickPreset(app: AppPage, label: string, preset: string) {
 
 async function startFirstRest(app: AppPage) {
   await enterValue(app, 'Count', '2');
-  await app.getButton('Start').click();
-  await app.advanceToPhase('rest');
+  await app.countOneSet();
 }
 
 async function readClockSec(app: AppPage, testId: string) {
@@ -112,6 +111,30 @@ test('a typed value outside its range gets a message and changes nothing', async
   await expect(app.getButton('Count: 10')).toBeVisible();
 });
 
+test('direct entry closes when a voice command loads another exercise', async ({ app }) => {
+  await app.turnMicrophoneOn();
+  await app.getButton('Count: 10').click();
+  await expect(app.getField('Exact value')).toBeVisible();
+  await app.sayCommand('plank');
+  await app.waitForSheetsToClose();
+});
+
+test('the ring demonstrates a loaded exercise until it starts, and no control moves', async ({
+  app,
+  page,
+}) => {
+  const demonstration = page.getByTestId('counter').getByRole('img', { name: /Squats/ });
+  const getControlBox = () => app.getButton('Increase Count').boundingBox();
+  await app.turnMicrophoneOn();
+  await app.sayCommand('squats');
+  await expect(demonstration).toBeVisible();
+  const idleBox = await getControlBox();
+  await app.getButton('Start').click();
+  await app.advanceToPhase('work');
+  await expect(demonstration).toBeHidden();
+  expect(await getControlBox()).toEqual(idleBox);
+});
+
 test('a held stepper repeats until its limit', async ({ app, page }) => {
   await app.getButton('Decrease Count').hover();
   await page.mouse.down();
@@ -128,11 +151,9 @@ test('the workout bar controls a rest from another tab', async ({ app, page }) =
 
 test('a failed write is shown until its retry succeeds', async ({ app, page }) => {
   await startFirstRest(app);
-  await page.evaluate(() => Object.assign(devControls.fakes.databaseFaults, { failsWrites: true }));
+  await app.setDatabaseFaults({ failsWrites: true });
   await app.getButton('Add 30 seconds').click();
   await expect(app.getText(/^Can’t save right now/)).toBeVisible();
-  await page.evaluate(() =>
-    Object.assign(devControls.fakes.databaseFaults, { failsWrites: false }),
-  );
+  await app.setDatabaseFaults({ failsWrites: false });
   await expect(app.getText(/^Can’t save right now/)).toBeHidden();
 });

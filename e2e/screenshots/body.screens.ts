@@ -5,41 +5,41 @@ import { test } from '../support/fixtures';
 test('first visit and every prompt', async ({ app, page }) => {
   const { t } = app;
   const body = new BodyPage(app);
-  await page.evaluate(() => (devControls.fakes.databaseFaults.failsReads = true));
+  await app.setDatabaseFaults({ failsReads: true });
   await app.openTab('Body');
   await app.captureScreen('body-error');
-  await page.evaluate(() => (devControls.fakes.databaseFaults.failsReads = false));
+  await app.setDatabaseFaults({ failsReads: false });
   await app.getButton(t('common.retry')).click();
   await app.captureScreen('body-welcome');
   await body.openEntries('weight');
   await app.captureScreen('body-entries-empty');
-  await body.goBack();
+  await app.pressButton('back');
 
   await app.getButton(t('body.add.weight')).click();
-  await body.getField(t('body.kinds.weight')).fill('935');
-  await body.pressSave();
+  await app.getField(t('body.kinds.weight')).fill('935');
+  await app.pressButton('save');
   await app.captureScreen('body-weight-invalid');
-  await body.getField(t('body.kinds.weight')).fill('84');
-  await body.saveSheet();
+  await app.getField(t('body.kinds.weight')).fill('84');
+  await app.saveSheet();
   await app.getText(t('body.step', { number: 2 })).scrollIntoViewIfNeeded();
   await app.captureScreen('body-missing-height');
   await body.addHeight('180');
-  await body.getOption(t('body.metrics.ffmi')).click();
+  await app.getOption(t('body.metrics.ffmi')).click();
   await app.captureScreen('body-missing-shape');
 
   await app.getButton(t('body.prompts.missingShape.action')).click();
-  await body.getOption(t('settings.sexes.f')).click();
+  await app.getOption(t('settings.sexes.f')).click();
   await app.captureScreen('body-shapes-female');
-  await body.getOption(t('settings.sexes.m')).click();
+  await app.getOption(t('settings.sexes.m')).click();
   await body.selectShape(22);
   await app.captureScreen('body-shapes-male');
-  await body.pressSave();
+  await app.pressButton('save');
   await app.captureScreen('body-missing-birth-date');
 
   await app.getButton(t('body.prompts.missingBirthDate.action')).click();
   await app.captureScreen('body-birth-date');
   await body.chooseDate('1995-06-01', t('settings.birthDate'));
-  await body.saveSheet();
+  await app.saveSheet();
   await app.captureScreen('body-one-point');
   await body.addWeight('92');
   await app.captureScreen('body-outdated-shape');
@@ -55,12 +55,12 @@ test('two years of entries', async ({ app, page }) => {
   await app.captureScreen('body-explanation');
   await app.getButton(t('common.close')).click();
 
-  await body.getOption(t('body.chart.periods.oneMonth')).click();
+  await app.getOption(t('body.chart.periods.oneMonth')).click();
   await body.getPlot().click();
   await app.captureScreen('body-chart-touched');
-  await body.getOption(t('body.chart.periods.all')).click();
+  await app.getOption(t('body.chart.periods.all')).click();
   for (const metric of BODY_METRICS) {
-    await body.getOption(t(`body.metrics.${metric}`)).click();
+    await app.getOption(t(`body.metrics.${metric}`)).click();
     await app.captureScreen(`body-chart-${metric}`);
   }
   await app.getText(t('body.disclaimer')).scrollIntoViewIfNeeded();
@@ -69,17 +69,17 @@ test('two years of entries', async ({ app, page }) => {
   for (const kind of ['weight', 'shape'] as const) {
     await body.openEntries(kind);
     await app.captureScreen(`body-entries-${kind}`);
-    await body.goBack();
+    await app.pressButton('back');
   }
   await app.getButton(t('body.add.weight')).click();
-  await body.getOption(t('common.units.lb')).click();
-  await body.getField(t('body.kinds.weight')).fill('176');
+  await app.getOption(t('common.units.lb')).click();
+  await app.getField(t('body.kinds.weight')).fill('176');
   await app.captureScreen('body-weight-form');
-  await body.saveSheet();
+  await app.saveSheet();
   await body.openEntries('height');
   await page.getByRole('button', { name: /2026/ }).first().click();
-  await body.getField(t('body.form.feet')).fill('9');
-  await body.pressSave();
+  await app.getField(t('body.form.feet')).fill('9');
+  await app.pressButton('save');
   await app.captureScreen('body-height-feet');
 });
 
@@ -94,10 +94,10 @@ test('ten years of daily weights', async ({ app }) => {
   await body.addHeight('178');
   await app.getButton(t('body.prompts.missingShape.action')).click();
   await body.selectShape(10);
-  await body.pressSave();
-  await body.getOption(t('body.chart.periods.all')).click();
+  await app.pressButton('save');
+  await app.getOption(t('body.chart.periods.all')).click();
   await app.captureScreen('body-chart-ten-years');
-  await body.getOption(t('body.chart.periods.oneMonth')).click();
+  await app.getOption(t('body.chart.periods.oneMonth')).click();
   await app.captureScreen('body-chart-empty');
 });
 
@@ -108,6 +108,6 @@ test('under 18', async ({ app }) => {
   await body.enterMeasurements('62', '168', 22);
   await app.getButton(t('body.prompts.missingBirthDate.action')).click();
   await body.chooseDate('2011-06-01', t('settings.birthDate'));
-  await body.saveSheet();
+  await app.saveSheet();
   await app.captureScreen('body-minor');
 });

@@ -62,7 +62,7 @@ test('editing categories', async ({ app }) => {
   const { t } = app;
   const gallery = new GalleryPage(app);
   await app.openTab('Exercises');
-  await gallery.pressButton('edit');
+  await app.pressButton('edit');
   await gallery.dragRow(getName(app, 'back'), (startY) => startY + 50);
   await app.captureScreen('exercises-edit-categories');
   await app.page.mouse.up();
@@ -73,11 +73,11 @@ test('editing categories', async ({ app }) => {
   await app.captureScreen('exercises-tab-empty');
 
   await app.getButton(t('exercises.editing.addCategory')).click();
-  await gallery.pressButton('save');
+  await app.pressButton('save');
   await app.captureScreen('exercises-category-name-error');
-  await gallery.getField(t('exercises.form.name')).fill(LONG_NAMES[app.language]);
-  await gallery.pressButton('save');
-  await gallery.pressButton('done');
+  await app.getField(t('exercises.form.name')).fill(LONG_NAMES[app.language]);
+  await app.pressButton('save');
+  await app.pressButton('done');
   await gallery.openRow(LONG_NAMES[app.language]);
   await app.captureScreen('exercises-category-empty');
 });
@@ -88,11 +88,11 @@ test('a custom exercise', async ({ app }) => {
   const name = LONG_NAMES[app.language];
   await gallery.openNewExerciseForm(getName(app, 'core'));
   await app.captureScreen('exercises-form');
-  await gallery.getField(t('common.parameters.restSec')).fill('5');
-  await gallery.pressButton('save');
+  await app.getField(t('common.parameters.restSec')).fill('5');
+  await app.pressButton('save');
   await app.captureScreen('exercises-form-errors');
-  await gallery.getField(t('exercises.form.name')).fill(name);
-  await gallery.getField(t('common.parameters.restSec')).fill('45');
+  await app.getField(t('exercises.form.name')).fill(name);
+  await app.getField(t('common.parameters.restSec')).fill('45');
   await page.getByRole('radio', { name: t('exercises.form.countModes.seconds') }).click();
   await page.getByRole('checkbox', { name: t('exercises.form.isUnilateral') }).click();
   await page.getByRole('checkbox', { name: t('exercises.muscles.quadriceps') }).click();
@@ -100,28 +100,28 @@ test('a custom exercise', async ({ app }) => {
   await page.getByRole('checkbox', { name: t('exercises.muscles.glutes') }).click();
   await scrollToText(app, t('exercises.detail.muscles'));
   await app.captureScreen('exercises-form-muscles');
-  await gallery.pressButton('back');
+  await app.pressButton('back');
   await app.captureScreen('exercises-form-discard');
   await app.getButton(t('common.discard.cancel')).click();
-  await gallery.pressButton('save');
+  await app.pressButton('save');
 
   await scrollToText(app, name);
   await app.captureScreen('exercises-edit-exercises');
-  await gallery.pressButton('done');
+  await app.pressButton('done');
   await scrollToText(app, name);
   await gallery.openRow(name);
   await app.captureScreen('exercises-detail-custom');
 
-  await gallery.pressButton('edit');
-  await gallery
+  await app.pressButton('edit');
+  await app
     .getField(t('exercises.form.steps'))
     .fill(BUNDLED_EXERCISES_BY_ID.get('plank')!.steps[app.language].join('\n'));
   await gallery.choosePicture(await createPhoto());
   await app.getButton(t('exercises.form.removePicture')).waitFor();
   await scrollToText(app, t('exercises.form.steps'));
   await app.captureScreen('exercises-form-picture');
-  await gallery.pressButton('save');
+  await app.pressButton('save');
   await app.captureScreen('exercises-detail-picture');
-  await gallery.pressButton('back');
+  await app.pressButton('back');
   await app.captureScreen('exercises-category-custom');
 });

@@ -14,16 +14,16 @@ test('guides with a suggested goal', async ({ app }) => {
   await app.getButton(t('common.close')).click();
   await app.getText(t('guides.food.disclaimer')).scrollIntoViewIfNeeded();
   await app.captureScreen('food-guide-end');
-  await guides.goBack();
+  await app.pressButton('back');
 
   await guides.openGuide('TrainingWeek');
   await app.captureScreen('week-rest-day');
-  await guides.goBack();
+  await app.pressButton('back');
   await page.clock.fastForward('24:00:00');
   await guides.openGuide('TrainingWeek');
   await app.captureScreen('week-gym');
-  await guides.getOption(t('guides.goals.loseFat')).click();
-  await guides.getOption(t('guides.week.places.home')).click();
+  await app.getOption(t('guides.goals.loseFat')).click();
+  await app.getOption(t('guides.week.places.home')).click();
   await app.captureScreen('week-home');
   await guides.getDay(3).scrollIntoViewIfNeeded();
   await app.captureScreen('week-recovery-day');
@@ -34,13 +34,13 @@ test('guides without a body result, after a deletion', async ({ app }) => {
   const guides = new GuidesPage(app);
   const gallery = new GalleryPage(app);
   await guides.openGuide('FoodGuide');
-  await guides.getOption(t('guides.goals.gainWeight')).click();
-  await guides.getOption(t('guides.food.cuisines.indonesian')).click();
+  await app.getOption(t('guides.goals.gainWeight')).click();
+  await app.getOption(t('guides.food.cuisines.indonesian')).click();
   await app.captureScreen('food-guide-no-result');
-  await guides.goBack();
+  await app.pressButton('back');
 
   await app.openTab('Exercises');
-  await gallery.pressButton('edit');
+  await app.pressButton('edit');
   await gallery.deleteRow(BUNDLED_CATEGORIES_BY_ID.get('stretching')!.names[language]);
   await gallery.deleteRow(BUNDLED_CATEGORIES_BY_ID.get('cardio')!.names[language]);
   await guides.openGuide('TrainingWeek');

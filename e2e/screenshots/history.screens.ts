@@ -8,15 +8,15 @@ import { HistoryPage } from '../support/HistoryPage';
 
 test('a first workout, from the empty history to its summary', async ({ app }) => {
   const history = new HistoryPage(app);
-  await history.setDatabaseFaults({ failsReads: true });
+  await app.setDatabaseFaults({ failsReads: true });
   await app.openTab('History');
   await app.captureScreen('history-error');
-  await history.setDatabaseFaults({ failsReads: false });
+  await app.setDatabaseFaults({ failsReads: false });
   await app.getButton(app.t('common.retry')).click();
   await app.captureScreen('history-empty');
 
   await app.openTab('Train');
-  await history.countOneSet();
+  await app.countOneSet();
   await app.openTab('History');
   await app.captureScreen('history-in-progress');
   await history.openWorkout(0);
@@ -39,26 +39,26 @@ test('a long history and its editing', async ({ app }) => {
   await app.captureScreen('workout-detail');
   await history.getSetRows().first().click();
   await app.captureScreen('workout-set');
-  await history.getField(t('history.set.reps')).fill('1000');
-  await history.pressInSheet(t('common.save'));
+  await app.getField(t('history.set.reps')).fill('1000');
+  await app.pressInSheet(t('common.save'));
   await app.captureScreen('workout-set-invalid');
-  await history.closeSheetWith(t('history.set.delete'));
+  await app.closeSheetWith(t('history.set.delete'));
   await app.captureScreen('workout-set-deleted');
   await app.getButton(t('common.undo')).click();
 
   await history.openRenameSheet();
   await app.captureScreen('workout-rename');
-  await history.closeSheetWith(t('common.close'));
+  await app.closeSheetWith(t('common.close'));
   await app.getButton(t('history.workout.addExercise')).click();
   await app.captureScreen('workout-add-exercise');
-  await history.closeSheetWith(t('common.close'));
+  await app.closeSheetWith(t('common.close'));
   await app.getButton(t('history.workout.delete')).scrollIntoViewIfNeeded();
   await app.captureScreen('workout-detail-end');
   await app.getButton(t('history.workout.delete')).click();
   await app.captureScreen('workout-delete');
-  await history.closeSheetWith(t('common.cancel'));
+  await app.closeSheetWith(t('common.cancel'));
 
-  await history.goBack();
+  await app.pressButton('back');
   await history.openWorkout(1);
   await history.getSetRows().first().click();
   await app.captureScreen('workout-set-per-side');
@@ -75,7 +75,7 @@ test('progress and a new best', async ({ app, language }) => {
 
   await app.getButton(app.t('common.start')).click();
   await app.getButton(app.t('common.increase', { name: app.t('common.parameters.reps') })).click();
-  await history.countOneSet();
+  await app.countOneSet();
   await app.getButton(app.t('train.commands.skipRest')).click();
   await app.advanceToPhase('work');
   await app.advanceTime(10_000);

@@ -1,14 +1,12 @@
 import { test } from '../support/fixtures';
-import { HistoryPage } from '../support/HistoryPage';
 import { SettingsPage } from '../support/SettingsPage';
 
 test('settings, privacy and licences', async ({ app }) => {
   const { t } = app;
   const settings = new SettingsPage(app);
-  const history = new HistoryPage(app);
   await app.openTab('Settings');
   await app.captureScreen('settings');
-  await settings.getOption(t('settings.sexes.f')).click();
+  await app.getOption(t('settings.sexes.f')).click();
   await settings.getRow(t('settings.birthDate')).click();
   await app.page.getByLabel(t('settings.birthDate'), { exact: true }).fill('1992-06-15');
   await settings.getRow(`${t('settings.birthDate')}:`).click();
@@ -17,14 +15,14 @@ test('settings, privacy and licences', async ({ app }) => {
   await app.captureScreen('settings-end');
   await settings.getRow(t('settings.privacy.title')).click();
   await app.captureScreen('privacy');
-  await history.goBack();
+  await app.pressButton('back');
   await settings.getRow(t('settings.licences.title')).click();
   await settings.getRow('@expo/vector-icons').click();
   await app.captureScreen('licences');
-  await history.goBack();
+  await app.pressButton('back');
 
   await app.openTab('Train');
-  await history.countOneSet();
+  await app.countOneSet();
   await app.openTab('Settings');
   await app.getText(t('backup.unavailable')).scrollIntoViewIfNeeded();
   await app.captureScreen('settings-during-rest');
@@ -33,21 +31,21 @@ test('settings, privacy and licences', async ({ app }) => {
 test('export and import', async ({ app }) => {
   const { t } = app;
   const settings = new SettingsPage(app);
-  const history = new HistoryPage(app);
   await app.loadSampleData();
   await app.openTab('Settings');
   const { text } = await settings.exportFile('export');
   await settings.chooseFile(text);
   await app.captureScreen('import-up-to-date');
-  await history.closeSheetWith(t('common.done'));
+  await app.closeSheetWith(t('common.done'));
 
   await settings.chooseFile(text.replace(/"kg":[\d.]+/, '"kg":935'));
   await app.captureScreen('import-refused');
-  await history.closeSheetWith(t('common.done'));
+  await app.closeSheetWith(t('common.done'));
 
-  await history.executeSql(`DELETE FROM workouts WHERE rowid > 12; DELETE FROM weights;
+  await app.executeSql(`DELETE FROM workouts WHERE rowid > 12; DELETE FROM weights;
     UPDATE workouts SET updated_at = 0 WHERE rowid < 3`);
   await settings.chooseFile(text);
+  await app.getButton(t('backup.preview.confirm')).waitFor();
   await app.captureScreen('import-preview');
 
   // The import waits at its first write, which keeps the progress on screen.
@@ -55,6 +53,6 @@ test('export and import', async ({ app }) => {
     const connection = await devControls.fakes.openConnection();
     Object.getPrototypeOf(connection).runAsync = () => new Promise(() => undefined);
   });
-  await history.pressInSheet(t('backup.preview.confirm'));
+  await app.pressInSheet(t('backup.preview.confirm'));
   await app.captureScreen('import-progress');
 });

@@ -51,7 +51,7 @@ test('an exercise with its strip, load and direct entry', async ({ app, page }) 
   await app.getButton(t('train.commands.advanceSet')).click();
   await app.advanceTime(15_000);
   await app.captureScreen('train-exercise-rest');
-  await page.evaluate(() => Object.assign(devControls.fakes.databaseFaults, { failsWrites: true }));
+  await app.setDatabaseFaults({ failsWrites: true });
   await app.getButton(t('train.commands.skipRest')).click();
   await app.captureScreen('train-write-failed');
 });
@@ -66,9 +66,7 @@ test('a timed exercise on each side', async ({ app }) => {
 });
 
 test('a database that does not open', async ({ app, page }) => {
-  await page.evaluate(async () =>
-    (await devControls.fakes.openConnection()).execAsync('PRAGMA user_version = 999'),
-  );
+  await app.executeSql('PRAGMA user_version = 999');
   await page.reload();
   await app.getButton(app.t('common.retry')).waitFor();
   await app.captureScreen('startup-error');

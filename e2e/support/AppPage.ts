@@ -44,6 +44,15 @@ export class AppPage {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** A segment or a chip. */
+  getOption(name: string): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  getField(label: string): Locator {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
   /** Ignores the tabs and stacked screens that stay mounted behind the visible one. */
   getText(text: string | RegExp): Locator {
     return this.page
@@ -55,6 +64,28 @@ export class AppPage {
   /** The topmost sheet. */
   getSheet(): Locator {
     return this.page.getByRole('dialog').last();
+  }
+
+  async pressButton(key: 'back' | 'done' | 'edit' | 'save'): Promise<void> {
+    await this.getButton(this.t(`common.${key}`)).click();
+  }
+
+  async pressInSheet(name: string): Promise<void> {
+    await this.getSheet().getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Presses a button of the topmost sheet, and waits until no sheet is left. */
+  async closeSheetWith(name: string): Promise<void> {
+    await this.pressInSheet(name);
+    await this.waitForSheetsToClose();
+  }
+
+  async saveSheet(): Promise<void> {
+    await this.closeSheetWith(this.t('common.save'));
+  }
+
+  async waitForSheetsToClose(): Promise<void> {
+    await expect(this.page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   }
 
   async openTab(tab: keyof TabParamList): Promise<void> {
@@ -79,6 +110,12 @@ export class AppPage {
       await this.advanceTime(500);
   }
 
+  /** Counts the first set of whatever Train has loaded, and returns during its rest. */
+  async countOneSet(): Promise<void> {
+    await this.getButton(this.t('train.commands.startCounting')).click();
+    await this.advanceToPhase('rest');
+  }
+
   async turnMicrophoneOn(): Promise<void> {
     await this.page.getByTestId('microphone-button').click();
     await this.page.waitForFunction(() => devControls.isListening());
@@ -93,6 +130,21 @@ export class AppPage {
 
   async getSpokenTexts(): Promise<string[]> {
     return this.page.evaluate(() => devControls.getUtterances().map(({ text }) => text));
+  }
+
+  async setDatabaseFaults(faults: { failsReads?: boolean; failsWrites?: boolean }): Promise<void> {
+    await this.page.evaluate(
+      (changes) => void Object.assign(devControls.fakes.databaseFaults, changes),
+      faults,
+    );
+  }
+
+  /** Changes stored data behind the app, so the app must be launched again afterwards. */
+  async executeSql(sql: string): Promise<void> {
+    await this.page.evaluate(
+      async (statements) => (await devControls.fakes.openConnection()).execAsync(statements),
+      sql,
+    );
   }
 
   /** Saves a screenshot, and fails the test at its end if the screen has an audit fault. */

@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import type { EntryKind } from '../../src/domain/body/bodyHistory';
 import type { LocalDate } from '../../src/domain/localDate';
 import type { AppPage } from './AppPage';
@@ -22,14 +22,6 @@ export class BodyPage {
     );
   }
 
-  getOption(name: string): Locator {
-    return this.app.page.getByRole('radio', { name, exact: true });
-  }
-
-  getField(label: string): Locator {
-    return this.app.getSheet().getByRole('textbox', { name: label, exact: true });
-  }
-
   getPlot(): Locator {
     return this.app.page.getByRole('slider');
   }
@@ -41,33 +33,20 @@ export class BodyPage {
     await input.fill(date);
   }
 
-  async pressSave(): Promise<void> {
-    await this.app.getButton(this.app.t('common.save')).click();
-  }
-
-  async saveSheet(): Promise<void> {
-    await this.pressSave();
-    await this.waitForSheetsToClose();
-  }
-
-  async waitForSheetsToClose(): Promise<void> {
-    await expect(this.app.page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-  }
-
   async addWeight(text: string, date?: LocalDate): Promise<void> {
     const { t } = this.app;
     await this.app.getButton(t('body.add.weight')).click();
-    await this.getField(t('body.kinds.weight')).fill(text);
+    await this.app.getField(t('body.kinds.weight')).fill(text);
     if (date) await this.chooseDate(date);
-    await this.saveSheet();
+    await this.app.saveSheet();
   }
 
   /** Answers the prompt for a missing height. */
   async addHeight(centimeters: string): Promise<void> {
     const { t } = this.app;
     await this.app.getButton(t('body.prompts.missingHeight.action')).click();
-    await this.getField(t('body.kinds.height')).fill(centimeters);
-    await this.saveSheet();
+    await this.app.getField(t('body.kinds.height')).fill(centimeters);
+    await this.app.saveSheet();
   }
 
   /** Selects a picture on the open shape picker. */
@@ -82,15 +61,11 @@ export class BodyPage {
     await this.addHeight(height);
     await this.app.getButton(this.app.t('body.prompts.missingShape.action')).click();
     await this.selectShape(bodyFatPercent);
-    await this.pressSave();
+    await this.app.pressButton('save');
   }
 
   async openEntries(kind: EntryKind): Promise<void> {
     const title = this.app.t(`body.entries.titles.${kind}`);
     await this.app.page.getByRole('button', { name: title }).click();
-  }
-
-  async goBack(): Promise<void> {
-    await this.app.getButton(this.app.t('common.back')).click();
   }
 }

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import type { AppPage } from './AppPage';
 
 const DRAG_STEP_COUNT = 20;
+const LIFTED_ROW_COLOR = 'rgb(79, 172, 254)';
 
 /** The Exercises tab and the screens behind it. */
 export class GalleryPage {
@@ -10,10 +11,6 @@ export class GalleryPage {
 
   getSearchBox(): Locator {
     return this.app.page.getByRole('searchbox');
-  }
-
-  getField(label: string): Locator {
-    return this.app.page.getByRole('textbox', { name: label, exact: true });
   }
 
   getHandle(name: string): Locator {
@@ -32,13 +29,9 @@ export class GalleryPage {
       .click();
   }
 
-  async pressButton(key: 'edit' | 'done' | 'save' | 'back'): Promise<void> {
-    await this.app.getButton(this.app.t(`common.${key}`)).click();
-  }
-
   async openNewExerciseForm(categoryName: string): Promise<void> {
     await this.openCategory(categoryName);
-    await this.pressButton('edit');
+    await this.app.pressButton('edit');
     await this.app.getButton(this.app.t('exercises.editing.addExercise')).click();
   }
 
@@ -65,6 +58,8 @@ export class GalleryPage {
     const startY = y + height / 2;
     const distance = getTargetY(startY) - startY;
     await mouse.down();
+    // A browser delays `onPressIn` by 50 ms. A move before the row is lifted would scroll the list.
+    await expect(this.getHandle(name).locator('..')).toHaveCSS('border-color', LIFTED_ROW_COLOR);
     for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
       await this.app.advanceTime(32);
       await mouse.move(x + width / 2, startY + (distance * step) / DRAG_STEP_COUNT);

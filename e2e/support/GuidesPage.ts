@@ -5,10 +5,6 @@ import type { AppPage } from './AppPage';
 export class GuidesPage {
   constructor(private readonly app: AppPage) {}
 
-  getOption(name: string): Locator {
-    return this.app.page.getByRole('radio', { name, exact: true });
-  }
-
   /** `dayOffset` is 0 for today. */
   getDay(dayOffset: number): Locator {
     return this.app.page.getByTestId('day-card').nth(dayOffset);
@@ -26,9 +22,5 @@ export class GuidesPage {
       .getByRole('button', { name: this.app.t(`body.links.${route}.title`) })
       .click();
     await expect(this.getDay(0)).toBeVisible();
-  }
-
-  async goBack(): Promise<void> {
-    await this.app.getButton(this.app.t('common.back')).click();
   }
 }

@@ -11,10 +11,6 @@ export class SettingsPage {
     return this.app.page.getByRole('button', { name: label });
   }
 
-  getOption(name: string): Locator {
-    return this.app.page.getByRole('radio', { name, exact: true });
-  }
-
   async exportFile(kind: 'export' | 'exportCsv'): Promise<{ name: string; text: string }> {
     const downloadEvent = this.app.page.waitForEvent('download');
     await this.getRow(this.app.t(`backup.${kind}`)).click();

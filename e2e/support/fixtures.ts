@@ -5,7 +5,7 @@ import { AppPage } from './AppPage';
 export { expect };
 
 /** Sunday 10 January 2027, 09:00 in the tests' time zone. */
-export const START_TIME = new Date('2027-01-10T09:00:00+07:00');
+const START_TIME = new Date('2027-01-10T09:00:00+07:00');
 
 /** Notices that libraries log in development, which the app does not cause. */
 const LIBRARY_WARNINGS = [
