@@ -93,7 +93,7 @@ export function TrainHeader({
           {startedAt === undefined ? (
             (categoryName ?? t('train.noExercise'))
           ) : (
-            <ElapsedTime startedAt={startedAt} prefix={categoryName} />
+            <ElapsedTime startedAt={startedAt} prefix={isCompact ? undefined : categoryName} />
           )}
         </Text>
       </View>

@@ -21,7 +21,7 @@ export interface NativeComponents {
 }
 
 /** What the UI primitives need from the device. It is available before the database opens. */
-export interface PlatformBindings extends NativeComponents {
+interface PlatformBindings extends NativeComponents {
   haptics: Haptics;
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStores, useShowToast } from '../useAppStores';
 
-export interface DraftPictures {
+interface DraftPictures {
   isPicking: boolean;
   /** Resolves to null when the user cancels, or after a toast when the picture is unusable. */
   pickPicture(): Promise<string | null>;

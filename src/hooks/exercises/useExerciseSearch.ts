@@ -10,7 +10,7 @@ import {
 import { useCatalog } from '../useAppStores';
 import { useLanguage } from '../useLanguage';
 
-export interface ExerciseSearch {
+interface ExerciseSearch {
   query: string;
   setQuery(query: string): void;
   equipmentFilter: EquipmentFilter | null;
