@@ -21,6 +21,7 @@ export default defineConfig<AppOptions>({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

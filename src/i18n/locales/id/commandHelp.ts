@@ -18,7 +18,7 @@ export const commandHelp: Translation<typeof source> = {
     changeRepCount: { title: 'Repetisi', example: 'Hitung 20', alternative: '20 kali' },
     changeSetCount: { title: 'Jumlah set', example: '4 set', alternative: 'Jumlah set empat' },
     changeRepDuration: {
-      title: 'Kecepatan',
+      title: 'Tempo',
       example: 'Kecepatan 3',
       alternative: '3 detik per repetisi',
     },

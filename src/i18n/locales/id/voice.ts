@@ -14,7 +14,7 @@ export const voice: Translation<typeof source> = {
     unavailable: 'Kontrol suara tidak tersedia. Coba lagi',
   },
   caption: {
-    off: 'Ketuk mik, lalu ucapkan “hitung 20”',
+    off: 'Ketuk mik, ucapkan “hitung 20”',
     starting: 'Menyalakan mikrofon…',
     phone: 'Mendengarkan lewat mikrofon ponsel',
     earbuds: 'Mendengarkan lewat earbud',
