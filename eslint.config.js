@@ -2,7 +2,15 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
 // A layer may import only the layers listed after it.
-const LAYERS = ['app', 'components', 'src/hooks', 'src/store', 'src/services', 'src/db', 'src/domain'];
+const LAYERS = [
+  'app',
+  'components',
+  'src/hooks',
+  'src/store',
+  'src/services',
+  'src/db',
+  'src/domain',
+];
 const PRODUCTION_PATHS = ['index.ts', 'app', 'components', 'src', 'modules'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
