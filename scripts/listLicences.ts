@@ -1,10 +1,9 @@
 // Writes assets/data/licences.json: the licence of every direct dependency, and of every other
 // package with code in the phone bundles. Run it after changing the dependencies.
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import manifest from '../package.json';
+import { exportBundles } from './ci/exportBundles';
 
 const OUTPUT_PATH = 'assets/data/licences.json';
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.+\/node_modules\/)?(@[^/]+\/)?[^/]+/;
@@ -17,17 +16,9 @@ interface Licence {
 }
 
 function listBundledPackageDirectories(): string[] {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'repcall-licences-'));
-  try {
-    const options = ['--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
-    execFileSync('npx', ['expo', 'export', ...options], { stdio: 'inherit' });
-    return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
-      .filter((path) => path.endsWith('.map'))
-      .flatMap((path) => readJson<{ sources: string[] }>(join(outputDirectory, path)).sources)
-      .flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);
-  } finally {
-    rmSync(outputDirectory, { recursive: true });
-  }
+  return exportBundles()
+    .flatMap(({ sourcePaths }) => sourcePaths)
+    .flatMap((sourcePath) => PACKAGE_DIRECTORY_PATTERN.exec(sourcePath)?.[0] ?? []);
 }
 
 function readJson<Value>(path: string): Value {

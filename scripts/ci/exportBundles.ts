@@ -10,6 +10,8 @@ const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === '
 export interface PhoneBundle {
   platform: string;
   bundlePath: string;
+  /** The modules in the bundle, from its source map. */
+  sourcePaths: string[];
   assetPaths: string[];
 }
 
@@ -26,7 +28,11 @@ export function runExpo(commandArguments: string[], workingDirectory = '.'): voi
   });
 }
 
-/** Exports the iOS and Android release bundles, each with a source map at `${bundlePath}.map`. */
+function readOutputJson<Value>(relativePath: string): Value {
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8')) as Value;
+}
+
+/** Exports the iOS and Android release bundles. */
 export function exportBundles(): PhoneBundle[] {
   runExpo([
     'export',
@@ -36,12 +42,11 @@ export function exportBundles(): PhoneBundle[] {
     `--output-dir=${OUTPUT_DIRECTORY}`,
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ]);
-  const metadata = JSON.parse(
-    readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'),
-  ) as ExportMetadata;
+  const metadata = readOutputJson<ExportMetadata>('metadata.json');
   return Object.entries(metadata.fileMetadata).map(([platform, { bundle, assets }]) => ({
     platform,
     bundlePath: path.join(OUTPUT_DIRECTORY, bundle),
+    sourcePaths: readOutputJson<{ sources: string[] }>(`${bundle}.map`).sources,
     assetPaths: [...new Set(assets.map((asset) => path.join(OUTPUT_DIRECTORY, asset.path)))],
   }));
 }

@@ -1,6 +1,4 @@
-import type { TFunction } from 'i18next';
-import type { Language } from '../domain/language';
-import { fromKilograms, type WeightUnit } from '../domain/units/weight';
+import { fromKilograms } from '../domain/units/weight';
 import type { Message } from '../domain/workout/messages';
 import type { CountMode } from '../domain/workout/parameters';
 import {
@@ -10,11 +8,9 @@ import {
   type WorkoutState,
 } from '../domain/workout/workoutState';
 import { formatClock, formatDecimal } from './formatNumber';
+import { formatLoad, type SetFormatContext } from './formatSet';
 
-export interface MessageStyle {
-  t: TFunction;
-  language: Language;
-  unit: WeightUnit;
+export interface MessageStyle extends SetFormatContext {
   /** Speech spells units out ("1 minute 30 seconds"); a caption is short ("1:30"). */
   medium: 'speech' | 'caption';
 }
@@ -41,7 +37,7 @@ function formatMessage(message: Message, style: MessageStyle): string {
     case 'parameterChanged':
       return formatParameter(message, style);
     case 'loadChanged':
-      return t('speech.load', { load: formatLoad(message.loadKg, style) });
+      return t('speech.load', { load: formatMessageLoad(message.loadKg, style) });
     case 'setCorrected':
       return t('speech.setCorrected', {
         amount: formatAmount(message.value, message.countMode, style),
@@ -87,7 +83,7 @@ function formatRange(
 ): string {
   const formatLimit = (value: number): string => {
     if (name === 'restSec') return formatDuration(value, style);
-    return name === 'loadKg' ? formatLoad(value, style) : String(value);
+    return name === 'loadKg' ? formatMessageLoad(value, style) : String(value);
   };
   return style.t(`speech.ranges.${name}`, {
     min: formatLimit(range.min),
@@ -109,7 +105,7 @@ function formatReadBack(state: WorkoutState, style: MessageStyle): string {
     [
       exercise ? exercise.names[language] : '',
       volume,
-      loadKg === null ? '' : formatLoad(loadKg, style),
+      loadKg === null ? '' : formatMessageLoad(loadKg, style),
       countMode === 'reps' ? formatSpeed(parameters.speedSec, style) : '',
       parameters.sets > 1
         ? t('speech.rest', { duration: formatDuration(parameters.restSec, style) })
@@ -158,12 +154,13 @@ function formatDuration(durationSec: number, { t, medium }: MessageStyle): strin
     : t('speech.minutesAndSeconds', { minutes, seconds, minuteCount });
 }
 
-function formatLoad(loadKg: number, { t, language, unit, medium }: MessageStyle): string {
-  const count = fromKilograms(loadKg, unit);
-  const value = formatDecimal(count, language);
-  return medium === 'speech'
-    ? t(`speech.units.${unit}`, { count, value })
-    : `${value} ${t(`common.units.${unit}`)}`;
+function formatMessageLoad(loadKg: number, style: MessageStyle): string {
+  if (style.medium === 'caption') return formatLoad(loadKg, style);
+  const count = fromKilograms(loadKg, style.unit);
+  return style.t(`speech.units.${style.unit}`, {
+    count,
+    value: formatDecimal(count, style.language),
+  });
 }
 
 function joinSentences(sentences: string[], { t, medium }: MessageStyle): string {

@@ -35,7 +35,7 @@ export interface HeightInput {
   date: LocalDate;
 }
 
-export function createPastDateSchema(today: LocalDate): z.ZodType<LocalDate, LocalDate> {
+function createPastDateSchema(today: LocalDate): z.ZodType<LocalDate, LocalDate> {
   return z.iso
     .date({ error: 'invalidDate', abort: true })
     .refine((date) => date >= EARLIEST_ENTRY_DATE, 'invalidDate')
