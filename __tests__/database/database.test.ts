@@ -1,6 +1,9 @@
 import { openMemoryConnection } from '../../dev/fakes/openMemoryConnection';
 import type { SqlConnection } from '../../src/db/database';
 import { openDatabase } from '../../src/db/openDatabase';
+import { insertSet } from '../../src/db/repositories/setRepository';
+import { insertWorkout } from '../../src/db/repositories/workoutRepository';
+import { createSet, createWorkout } from '../history/records';
 
 const insertSetting = (connection: SqlConnection) =>
   connection.runAsync("INSERT INTO settings VALUES ('unit', '\"lb\"', 1)", []);
@@ -33,4 +36,25 @@ test('a database from a newer release is refused', async () => {
   const connection = await openMemoryConnection();
   await connection.execAsync('PRAGMA user_version = 2');
   await expect(openDatabase(connection)).rejects.toThrow('Schema version 2 is newer');
+});
+
+test('a write with a set that has no workout is rolled back', async () => {
+  const database = await openDatabase(await openMemoryConnection());
+  const failingWrite = database.write(async (connection) => {
+    await insertSetting(connection);
+    await insertSet(connection, createSet({ workoutId: 'missing' }));
+  });
+  await expect(failingWrite).rejects.toThrow('FOREIGN KEY constraint failed');
+  expect(await database.read(listSettingKeys)).toEqual([]);
+});
+
+test('a write with a duplicate id is rolled back, and reports the constraint', async () => {
+  const database = await openDatabase(await openMemoryConnection());
+  const failingWrite = database.write(async (connection) => {
+    await insertSetting(connection);
+    await insertWorkout(connection, createWorkout());
+    await insertWorkout(connection, createWorkout());
+  });
+  await expect(failingWrite).rejects.toThrow('UNIQUE constraint failed');
+  expect(await database.read(listSettingKeys)).toEqual([]);
 });

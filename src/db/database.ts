@@ -43,8 +43,8 @@ async function runTransaction<Result>(
     await connection.execAsync('COMMIT');
     return result;
   } catch (error) {
-    // SQLite rolls back by itself on errors such as SQLITE_FULL. ROLLBACK then fails too, and
-    // that failure must not replace `error`.
+    // SQLite rolls back by itself on SQLITE_FULL and on a failed INSERT OR ROLLBACK. ROLLBACK then
+    // fails too, and that failure must not replace `error`.
     await Promise.allSettled([connection.execAsync('ROLLBACK')]);
     throw error;
   }

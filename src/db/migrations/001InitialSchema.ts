@@ -1,4 +1,5 @@
 // `*_at` columns hold epoch milliseconds, and date columns hold YYYY-MM-DD.
+// The foreign key of `sets` is deferred so that `insertRows` needs no statement journal.
 export const INITIAL_SCHEMA = `
   CREATE TABLE settings (
     key TEXT PRIMARY KEY,
@@ -49,7 +50,7 @@ export const INITIAL_SCHEMA = `
 
   CREATE TABLE sets (
     id TEXT PRIMARY KEY,
-    workout_id TEXT NOT NULL REFERENCES workouts (id) ON DELETE CASCADE,
+    workout_id TEXT NOT NULL REFERENCES workouts (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
     exercise_id TEXT,
     exercise_name TEXT NOT NULL,
     set_index INTEGER NOT NULL,

@@ -1,6 +1,6 @@
 import type { SqlConnection, SqlValue } from '../database';
 
-/** SQLite's limit. Each statement journals the pages that it changes, so fewer are faster. */
+/** SQLite's limit on the parameters of one statement. */
 const MAX_PARAMETER_COUNT = 32_766;
 
 /** The right side of an IN operator for any number of ids. Bind `toIdListParameter` to it. */
@@ -34,6 +34,10 @@ function listFields<Row>(table: Table<Row>): (keyof Row)[] {
   return Object.keys(table.columnsByField) as (keyof Row)[];
 }
 
+/**
+ * A constraint violation rolls back the whole transaction. To undo one statement alone, SQLite
+ * would journal every index page that each batch changes, which makes a large import quadratic.
+ */
 export async function insertRows<Row extends FlatRecord<Row>>(
   connection: SqlConnection,
   table: Table<Row>,
@@ -49,8 +53,9 @@ export async function insertRows<Row extends FlatRecord<Row>>(
     for (const row of batch) {
       for (const field of fields) parameters.push(row[field]);
     }
+    const valueLists = batch.map(() => placeholders).join(',');
     await connection.runAsync(
-      `INSERT INTO ${table.name} (${columnList}) VALUES ${batch.map(() => placeholders).join(',')}`,
+      `INSERT OR ROLLBACK INTO ${table.name} (${columnList}) VALUES ${valueLists}`,
       parameters,
     );
   }
