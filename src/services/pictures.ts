@@ -2,6 +2,7 @@
 export interface PictureStore {
   /** Opens the photo library and stores a downsized copy. Resolves to null when cancelled. */
   pickPicture(): Promise<string | null>;
+  listFileNames(): string[];
   getUri(fileName: string): string;
   /** Resolves to null when the file does not exist. */
   readBase64(fileName: string): Promise<string | null>;

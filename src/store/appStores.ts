@@ -30,6 +30,8 @@ export async function createAppStores(services: Services): Promise<AppStores> {
   const database = await openDatabase(await services.openConnection());
   const settingsStore = await createSettingsStore({ database, services });
   const catalogStore = await createCatalogStore({ database, services });
+  // A kill during an exercise form or an import leaves pictures that no exercise uses.
+  await catalogStore.getState().deleteUnusedPictures();
   const toastStore = createToastStore(services.clock);
   const queryClient = createQueryClient();
 

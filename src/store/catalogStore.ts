@@ -50,8 +50,8 @@ export interface CatalogState extends CatalogSnapshot {
   reorderCategories(ids: string[]): Promise<void>;
   /** `ids` holds the exercises of one category. */
   reorderExercises(ids: string[]): Promise<void>;
-  /** Deletes those of `fileNames` that no saved exercise uses. Never rejects. */
-  deleteUnusedPictures(fileNames: string[]): Promise<void>;
+  /** Deletes those of `fileNames`, by default all, that no saved exercise uses. Never rejects. */
+  deleteUnusedPictures(fileNames?: string[]): Promise<void>;
 }
 
 export type CatalogStore = StoreApi<CatalogState>;
@@ -81,14 +81,15 @@ export async function createCatalogStore({
       await deleteUnusedPictures(listPictureFileNames(previous));
     }
 
-    async function deleteUnusedPictures(fileNames: string[]): Promise<void> {
-      if (fileNames.length === 0) return;
+    async function deleteUnusedPictures(fileNames?: string[]): Promise<void> {
       try {
+        const candidates = fileNames ?? services.pictures.listFileNames();
+        if (candidates.length === 0) return;
         // The read is queued behind any pending save, which may be about to use one of the files.
         const usedFileNames = new Set(
           listPictureFileNames(await database.read(loadCatalogRecords)),
         );
-        for (const fileName of fileNames) {
+        for (const fileName of candidates) {
           if (!usedFileNames.has(fileName)) await services.pictures.deletePicture(fileName);
         }
       } catch {

@@ -1,11 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { PictureStore } from '../pictures';
 import { pickJpegBase64 } from './pickJpegBase64';
 
 /** The path is resolved on each use, because the iOS container path changes on an app update. */
+function getPictureDirectory(): Directory {
+  return new Directory(Paths.document, 'pictures');
+}
+
 function getPictureFile(fileName: string): File {
-  return new File(Paths.document, 'pictures', fileName);
+  return new File(getPictureDirectory(), fileName);
 }
 
 export const phonePictureStore: PictureStore = {
@@ -15,6 +19,11 @@ export const phonePictureStore: PictureStore = {
     const fileName = `${randomUUID()}.jpg`;
     await phonePictureStore.writeBase64(fileName, base64);
     return fileName;
+  },
+
+  listFileNames() {
+    const directory = getPictureDirectory();
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
 
   getUri: (fileName) => getPictureFile(fileName).uri,
