@@ -15,7 +15,7 @@ const EXPECTED_COMMANDS: Record<string, RegExp> = {
   changeRepDuration: /^changeRepDuration 3$/,
   changeRestDuration: /^changeRestDuration 90$/,
   changeLoad: /^changeLoad 60( kg)?$/,
-  timedSet: /^changeRepCount 45$/,
+  timedSet: /^changeRepCount 45 seconds$/,
   extendRest: /^extendRest 30$/,
   correctLastSet: /^correctLastSet 8$/,
   loadExercise: /^loadExercise squat$/,

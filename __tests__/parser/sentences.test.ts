@@ -105,17 +105,22 @@ testCases('corrects only the matching command', [
   ['zh', '三组不四组', 'changeSetCount 4'],
 ]);
 
-testCases('uses a duration as the count only for a timed exercise', [
-  ['en', 'plank for 45 seconds', 'loadExercise plank, changeRepCount 45'],
-  ['en', 'squats for 45 seconds', 'loadExercise squat'],
-  ['en', 'one minute of lunges', 'loadExercise lunge'],
-  ['en', 'squats 3 sets of 30 seconds', 'loadExercise squat, changeSetCount 3'],
+testCases('keeps the unit of a count that is said as a duration', [
+  ['en', 'plank for 45 seconds', 'loadExercise plank, changeRepCount 45 seconds'],
+  ['en', 'squats for 45 seconds', 'loadExercise squat, changeRepCount 45 seconds'],
+  ['en', 'one minute of lunges', 'changeRepCount 60 seconds, loadExercise lunge'],
+  [
+    'en',
+    'squats 3 sets of 30 seconds',
+    'loadExercise squat, changeSetCount 3, changeRepCount 30 seconds',
+  ],
   ['en', 'squats rest 45 seconds', 'loadExercise squat, changeRestDuration 45'],
-  ['en', 'plank 45 seconds, sorry, squats', 'loadExercise squat'],
-  ['en', 'squats 10 no 45 seconds', 'loadExercise squat'],
+  ['en', 'plank 45 seconds, sorry, squats', 'loadExercise squat, changeRepCount 45 seconds'],
+  ['en', 'squats 10 no 45 seconds', 'loadExercise squat, changeRepCount 45 seconds'],
   ['en', '12 reps 60 seconds', ''],
-  ['id', 'squat selama 45 detik', 'loadExercise squat'],
-  ['zh', '深蹲45秒', 'loadExercise squat'],
+  ['en', 'I did 30 seconds', 'correctLastSet 30 seconds'],
+  ['id', 'squat selama 45 detik', 'loadExercise squat, changeRepCount 45 seconds'],
+  ['zh', '深蹲45秒', 'loadExercise squat, changeRepCount 45 seconds'],
 ]);
 
 testCases('ends a set or workout only on a direct request', [

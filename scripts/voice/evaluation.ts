@@ -71,8 +71,15 @@ export function readFixtureRows(): EvaluationRow[] {
     .flatMap((fileName) => readEvaluationRows(path.join(FIXTURE_DIRECTORY, fileName)));
 }
 
+/** In an evaluation row, a count has no unit. */
+function omitCountUnit(command: WorkoutCommand): WorkoutCommand {
+  const isCount = command.type === 'changeRepCount' || command.type === 'correctLastSet';
+  return isCount ? { type: command.type, value: command.value } : command;
+}
+
 export function evaluateRow(row: EvaluationRow): EvaluationResult {
-  const { commands } = parseCommands(row.transcript, BUNDLED_VOCABULARIES[row.language]);
+  const result = parseCommands(row.transcript, BUNDLED_VOCABULARIES[row.language]);
+  const commands = result.commands.map(omitCountUnit);
   return {
     row,
     commands,

@@ -15,6 +15,7 @@ import { advanceExercise, loadCounter, loadExercise } from './exerciseRules';
 import {
   changeLoad,
   changeParameter,
+  changeRepCount,
   changeRepDuration,
   enforceCountAndSets,
   extendRest,
@@ -75,7 +76,7 @@ function applyCommand(transition: Transition, command: WorkoutCommand): void {
     case 'loadCounter':
       return loadCounter(transition);
     case 'changeRepCount':
-      return changeParameter(transition, 'reps', command.value);
+      return changeRepCount(transition, command);
     case 'changeSetCount':
       return changeParameter(transition, 'sets', command.value);
     case 'changeRepDuration':
@@ -89,7 +90,7 @@ function applyCommand(transition: Transition, command: WorkoutCommand): void {
     case 'increaseRepDuration':
       return changeRepDuration(transition, speedSec + SPEED_STEP_SEC);
     case 'correctLastSet':
-      return correctLastSet(transition, command.value, command.targetsSavedSet);
+      return correctLastSet(transition, command, command.targetsSavedSet);
     case 'extendRest':
       return extendRest(transition, command.value);
     case 'startCounting':

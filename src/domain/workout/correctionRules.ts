@@ -1,19 +1,23 @@
 // The command that corrects how many reps were done.
+import type { Count } from './commands';
 import { PARAMETER_LIMITS } from './parameters';
 import { endSideEarly } from './phaseRules';
 import { updateLastSet } from './session';
-import { checkRange, refuseCommand, type Transition } from './transition';
+import { checkCountUnit, checkRange, refuseCommand, type Transition } from './transition';
 import { countProgressReps, getCountMode } from './workoutState';
 
 /** "I did 8" at rep 9 comes from a user who has given up this set. At rep 2 it means the previous one. */
 export function correctLastSet(
   transition: Transition,
-  value: number,
+  count: Count,
   targetsSavedSet = false,
 ): void {
-  if (!checkRange(transition, 'reps', value, PARAMETER_LIMITS.reps)) return;
-  const repCount = Math.round(value);
-  const isCurrentSet = !targetsSavedSet && repCount <= transition.state.progress.repIndex;
+  if (!checkRange(transition, 'reps', count.value, PARAMETER_LIMITS.reps)) return;
+  const { state } = transition;
+  const repCount = Math.round(count.value);
+  const isCurrentSet = !targetsSavedSet && repCount <= state.progress.repIndex;
+  const countMode = isCurrentSet ? getCountMode(state) : state.session?.lastSet?.countMode;
+  if (countMode && !checkCountUnit(transition, count, countMode)) return;
   if (isCurrentSet) endSideAtRep(transition, repCount);
   else correctSavedSet(transition, repCount);
 }

@@ -31,6 +31,7 @@ export type Refusal =
   | 'noSetToCorrect'
   | 'noNextExercise'
   | 'speedFixed'
+  | 'countedInReps'
   | 'unknownExercise';
 
 /** Something to tell the user, independent of language. src/i18n/formatMessage.ts words it. */

@@ -1,10 +1,12 @@
 // The commands that change a value. Each takes effect at once, also during a set.
 import { roundTo } from '../units/roundTo';
 import { toKilograms, type WeightUnit } from '../units/weight';
+import type { Count } from './commands';
 import { completeExercise } from './exerciseRules';
 import { LOAD_LIMITS_KG, PARAMETER_LIMITS, SPEED_STEP_SEC, type ParameterName } from './parameters';
 import { endSideEarly, resizeRest, startRest } from './phaseRules';
 import {
+  checkCountUnit,
   checkRange,
   clearSpeech,
   refuseCommand,
@@ -39,6 +41,11 @@ export function enforceCountAndSets(transition: Transition): void {
     clearSpeech(transition);
     completeExercise(transition);
   }
+}
+
+export function changeRepCount(transition: Transition, count: Count): void {
+  if (!checkCountUnit(transition, count, getCountMode(transition.state))) return;
+  changeParameter(transition, 'reps', count.value);
 }
 
 /** The rep in progress keeps its deadline; the new speed applies from the next rep. */

@@ -2,8 +2,9 @@ import type { Catalog } from '../exercises/exercise';
 import type { SetRecord, Workout } from '../history/workoutRecords';
 import { isInRange, type Range } from '../range';
 import type { Settings } from '../settings';
+import type { Count } from './commands';
 import type { Message, Notice, Refusal } from './messages';
-import type { ParameterName } from './parameters';
+import type { CountMode, ParameterName } from './parameters';
 import type { WorkoutState } from './workoutState';
 
 export interface Time {
@@ -70,6 +71,17 @@ export function checkRange(
 ): boolean {
   if (isInRange(value, range)) return true;
   transition.replies.push({ type: 'outOfRange', name, range });
+  return false;
+}
+
+/** Returns false, after a refusal, when `count` is a duration and `countMode` is reps. */
+export function checkCountUnit(
+  transition: Transition,
+  count: Count,
+  countMode: CountMode,
+): boolean {
+  if (count.unit !== 'seconds' || countMode === 'seconds') return true;
+  refuseCommand(transition, 'countedInReps');
   return false;
 }
 

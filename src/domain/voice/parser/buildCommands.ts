@@ -155,12 +155,8 @@ function removeInvalidWeakDrafts(drafts: Draft[], segments: readonly Segment[]):
   return isValid ? drafts : strongDrafts;
 }
 
-function isTimedCount({ type, argument }: Draft): boolean {
-  return type === 'changeRepCount' && argument?.kind === 'duration';
-}
-
 function createCommands({ type, argument }: Draft): WorkoutCommand[] {
-  const { value = 0, unit, exerciseIds = [] } = argument ?? {};
+  const { kind, value = 0, unit, exerciseIds = [] } = argument ?? {};
   switch (type) {
     case 'replaceValue':
       return [];
@@ -169,10 +165,11 @@ function createCommands({ type, argument }: Draft): WorkoutCommand[] {
     case 'changeLoad':
       return [unit ? { type, value, unit } : { type, value }];
     case 'changeRepCount':
+    case 'correctLastSet':
+      return [kind === 'duration' ? { type, value, unit: 'seconds' } : { type, value }];
     case 'changeSetCount':
     case 'changeRepDuration':
     case 'changeRestDuration':
-    case 'correctLastSet':
     case 'extendRest':
       return [{ type, value }];
     default:
@@ -181,19 +178,12 @@ function createCommands({ type, argument }: Draft): WorkoutCommand[] {
 }
 
 /** Turns matched rules into commands, applying negation, self-correction and repetition. */
-export function buildCommands(
-  segments: readonly Segment[],
-  words: readonly Word[],
-  timedExerciseIds: ReadonlySet<string>,
-): ParseResult {
+export function buildCommands(segments: readonly Segment[], words: readonly Word[]): ParseResult {
   const drafts = removeInvalidWeakDrafts(collectDrafts(segments, words), segments);
   const exerciseIds =
     drafts.find(({ type }) => type === 'loadExercise')?.argument?.exerciseIds ?? [];
   if (exerciseIds.length > 1) {
     return { commands: [], ambiguousExerciseIds: [exerciseIds[0], exerciseIds[1]] };
   }
-  // "squats for 45 seconds" does not ask for 45 reps.
-  const isCountedInReps = exerciseIds.some((id) => !timedExerciseIds.has(id));
-  const validDrafts = isCountedInReps ? drafts.filter((draft) => !isTimedCount(draft)) : drafts;
-  return { commands: validDrafts.flatMap(createCommands), ambiguousExerciseIds: null };
+  return { commands: drafts.flatMap(createCommands), ambiguousExerciseIds: null };
 }

@@ -10,7 +10,7 @@ import { getRuleTrie } from './ruleTrie';
 import { splitWords } from './splitWords';
 import { stemWords } from './stemWords';
 
-export type VocabularyExercise = Pick<Exercise, 'id' | 'names' | 'aliases' | 'countMode'>;
+export type VocabularyExercise = Pick<Exercise, 'id' | 'names' | 'aliases'>;
 
 /** One name or alias of an exercise. */
 export interface NameEntry {
@@ -31,8 +31,6 @@ export interface Vocabulary {
   ruleTrie: RuleNode;
   /** The name of each exercise in `language`, in catalog order. */
   namesById: ReadonlyMap<string, string>;
-  /** The exercises whose count is a number of seconds. */
-  timedExerciseIds: ReadonlySet<string>;
   exactNameIndex: PhraseIndex<NameEntry>;
   stemmedNameIndex: PhraseIndex<NameEntry>;
   entriesByStem: ReadonlyMap<string, readonly NameEntry[]>;
@@ -85,9 +83,6 @@ export function createVocabulary(
     lexicon,
     ruleTrie: getRuleTrie(),
     namesById: new Map(exercises.map(({ id, names }) => [id, names[language]])),
-    timedExerciseIds: new Set(
-      exercises.filter(({ countMode }) => countMode === 'seconds').map(({ id }) => id),
-    ),
     exactNameIndex,
     stemmedNameIndex,
     entriesByStem,

@@ -39,7 +39,7 @@ export function parseCommands(transcript: string, vocabulary: Vocabulary): Parse
   }
   if (!isAddressedToApp(segments, words)) return createEmptyResult();
 
-  const result = buildCommands(segments, words, vocabulary.timedExerciseIds);
+  const result = buildCommands(segments, words);
   const isTerminating = result.commands.some(({ type }) => isTerminatingType(type));
   return isTerminating && !isDirectRequest(segments, words, vocabulary.lexicon)
     ? createEmptyResult()

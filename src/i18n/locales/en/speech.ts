@@ -52,6 +52,7 @@ export const speech = {
     noSetToCorrect: 'No set saved yet',
     noNextExercise: 'No exercise comes after this one',
     speedFixed: 'This exercise is timed in seconds',
+    countedInReps: 'That is counted in reps, not in seconds',
     unknownExercise: 'That exercise isn’t in your list',
   },
   ranges: {

@@ -46,6 +46,7 @@ export const speech: Translation<typeof source> = {
     noSetToCorrect: '还没有已保存的组',
     noNextExercise: '后面没有动作了',
     speedFixed: '这个动作按秒计时',
+    countedInReps: '这项按次数计，不按秒计',
     unknownExercise: '列表里没有这个动作',
   },
   ranges: {
