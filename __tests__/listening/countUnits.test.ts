@@ -11,7 +11,7 @@ const REFUSAL = 'That is counted in reps, not in seconds';
 describe('a count said as a duration', () => {
   test.each([
     ['en', 'hold 45 seconds', REFUSAL],
-    ['id', 'tahan 45 detik', 'Yang ini dihitung per repetisi, bukan per detik'],
+    ['id', 'tahan 45 detik', 'Ini dihitung per repetisi'],
     ['zh', '坚持45秒', '这项按次数计，不按秒计'],
   ] as const)('is refused for an exercise in reps (%s)', async (language, transcript, refusal) => {
     const app = await createAppWithMicrophoneOn(language);

@@ -7,6 +7,7 @@ const LONG_COMMANDS: Localized = {
   id: 'empat set dua belas kali, tempo tiga, istirahat satu setengah menit',
   zh: '四组每组十二个，速度三秒，休息一分半',
 };
+const REFUSED_COMMANDS: Localized = { en: 'hold 45 seconds', id: 'tahan 45 detik', zh: '坚持45秒' };
 const CHATTER: Localized = { en: 'nice weather today', id: 'bangkunya kosong', zh: '这里有人吗' };
 
 test('listening', async ({ app, page, language }) => {
@@ -24,6 +25,12 @@ test('listening', async ({ app, page, language }) => {
   await app.captureScreen('voice-miss');
   await page.evaluate(() => devControls.setCallActive(true));
   await app.captureScreen('voice-call');
+});
+
+test('a refused command', async ({ app, language }) => {
+  await app.turnMicrophoneOn();
+  await app.sayCommand(REFUSED_COMMANDS[language]);
+  await app.captureScreen('voice-refused');
 });
 
 test('problems', async ({ app, page, language }) => {

@@ -46,7 +46,7 @@ export const speech: Translation<typeof source> = {
     noSetToCorrect: 'Belum ada set tersimpan',
     noNextExercise: 'Tidak ada gerakan setelah ini',
     speedFixed: 'Gerakan ini dihitung per detik',
-    countedInReps: 'Yang ini dihitung per repetisi, bukan per detik',
+    countedInReps: 'Ini dihitung per repetisi',
     unknownExercise: 'Gerakan itu tidak ada di daftarmu',
   },
   ranges: {
