@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   'expo',
   'leven',
+  'uuid',
 ];
 
 const sharedOptions = {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -7,6 +6,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { excludeFromBackup } from '../../../modules/workout-audio';
 import type { SqlConnection } from '../../db/database';
 import type { Haptics, KeepAwake, Services } from '../services';
+import { createPhoneId } from './createPhoneId';
 import { phoneAppLifecycle } from './phoneAppLifecycle';
 import { createPhoneAudioSession } from './phoneAudioSession';
 import { phoneClock } from './phoneClock';
@@ -45,7 +45,7 @@ export function createPhoneServices(): Services {
     files: phoneFileService,
     pictures: phonePictureStore,
     openConnection,
-    createId: randomUUID,
+    createId: createPhoneId,
     getDeviceLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
   };
 }
