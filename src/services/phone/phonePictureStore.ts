@@ -1,6 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PictureStore } from '../pictures';
+import { createPhoneId } from './createPhoneId';
 import { pickJpegBase64 } from './pickJpegBase64';
 
 /** The path is resolved on each use, because the iOS container path changes on an app update. */
@@ -16,7 +16,7 @@ export const phonePictureStore: PictureStore = {
   async pickPicture() {
     const base64 = await pickJpegBase64();
     if (base64 === null) return null;
-    const fileName = `${randomUUID()}.jpg`;
+    const fileName = `${createPhoneId()}.jpg`;
     await phonePictureStore.writeBase64(fileName, base64);
     return fileName;
   },
