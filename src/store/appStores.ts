@@ -30,8 +30,6 @@ export async function createAppStores(services: Services): Promise<AppStores> {
   const database = await openDatabase(await services.openConnection());
   const settingsStore = await createSettingsStore({ database, services });
   const catalogStore = await createCatalogStore({ database, services });
-  // A kill during an exercise form or an import leaves pictures that no exercise uses.
-  await catalogStore.getState().deleteUnusedPictures();
   const toastStore = createToastStore(services.clock);
   const queryClient = createQueryClient();
 
@@ -56,6 +54,8 @@ export async function createAppStores(services: Services): Promise<AppStores> {
   };
   const workoutStore = await createWorkoutStore({ ...baseStores, speechQueue });
   const voiceStore = createVoiceStore({ ...baseStores, speechQueue, workoutStore });
+  // A kill during an exercise form or an import leaves pictures that no exercise uses.
+  void catalogStore.getState().deleteUnusedPictures();
   return { ...baseStores, workoutStore, voiceStore };
 }
 
