@@ -26,8 +26,11 @@ function injectFailure({ connection, services }: Install, failingIndex: number) 
       return operationIndex === failingIndex ? Promise.reject(FAILURE) : operation(...parameters);
     }) as Operation;
   }
+  const execWithFailure = wrapOperation(connection.execAsync);
   const failingConnection: SqlConnection = {
-    execAsync: wrapOperation(connection.execAsync),
+    // A journal mode change is outside the transaction; database.test.ts covers its failure.
+    execAsync: (sql) =>
+      sql.startsWith('PRAGMA journal_mode') ? connection.execAsync(sql) : execWithFailure(sql),
     runAsync: wrapOperation(connection.runAsync),
     getAllAsync: wrapOperation(connection.getAllAsync),
     getFirstAsync: wrapOperation(connection.getFirstAsync),

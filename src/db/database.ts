@@ -15,6 +15,8 @@ export interface Database {
   read<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Runs `task` in one transaction, which rolls back if `task` throws. */
   write<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  /** Like `write`, for a task that may add megabytes. It is slower for a few rows. */
+  writeBulk<Result>(task: DatabaseTask<Result>): Promise<Result>;
 }
 
 export function createDatabase(connection: SqlConnection): Database {
@@ -30,6 +32,7 @@ export function createDatabase(connection: SqlConnection): Database {
   return {
     read: enqueueTask,
     write: (task) => enqueueTask(() => runTransaction(connection, task)),
+    writeBulk: (task) => enqueueTask(() => runBulkTransaction(connection, task)),
   };
 }
 
@@ -48,4 +51,31 @@ async function runTransaction<Result>(
     await Promise.allSettled([connection.execAsync('ROLLBACK')]);
     throw error;
   }
+}
+
+/**
+ * In WAL mode SQLite writes each new page twice, to the log and then to the database, and the log
+ * file keeps its size. With a rollback journal it writes a new page once.
+ */
+async function runBulkTransaction<Result>(
+  connection: SqlConnection,
+  task: DatabaseTask<Result>,
+): Promise<Result> {
+  await requestJournalMode(connection, 'DELETE');
+  try {
+    return await runTransaction(connection, task);
+  } finally {
+    await requestJournalMode(connection, 'WAL');
+  }
+}
+
+/**
+ * Never rejects, because a transaction is atomic in both modes. SQLite refuses to leave WAL mode
+ * while another connection is open, as one may be after a retried launch.
+ */
+async function requestJournalMode(
+  connection: SqlConnection,
+  journalMode: 'DELETE' | 'WAL',
+): Promise<void> {
+  await Promise.allSettled([connection.execAsync(`PRAGMA journal_mode = ${journalMode}`)]);
 }

@@ -69,7 +69,7 @@ export async function applyImport(
   }
 
   try {
-    const replacedFileNames = await database.write(async (connection) => {
+    const replacedFileNames = await database.writeBulk(async (connection) => {
       // The plan is made again, because the database may have changed since the preview.
       const { changes } = planImport(data, await loadLocalVersions(connection));
       const exercises: ExerciseRecord[] = [];
