@@ -62,6 +62,10 @@ export class FakeAudioSession implements AudioSession {
     return [...this.sounds];
   }
 
+  clearSounds(): void {
+    this.sounds.length = 0;
+  }
+
   private getRoute(): InputRoute {
     return this.areEarbudsConnected && this.request?.input === 'earbuds' ? 'earbuds' : 'phone';
   }

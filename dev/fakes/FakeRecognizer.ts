@@ -116,6 +116,10 @@ export class FakeRecognizer implements Recognizer {
     return [...this.starts];
   }
 
+  clearStarts(): void {
+    this.starts.length = 0;
+  }
+
   private openSession(): void {
     this.isSessionOpen = true;
     this.emitEvent({ type: 'start' });

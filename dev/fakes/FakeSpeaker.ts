@@ -66,4 +66,8 @@ export class FakeSpeaker implements Speaker {
   getUtterances(): RecordedUtterance[] {
     return [...this.utterances];
   }
+
+  clearUtterances(): void {
+    this.utterances.length = 0;
+  }
 }
